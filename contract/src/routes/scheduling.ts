@@ -1,0 +1,155 @@
+import * as z from "zod"
+import {
+  agendaQuerySchema,
+  appointmentSchema,
+  bookDirectlySchema,
+  durationMinSchema,
+  listAppointmentsQuerySchema,
+  offerSlotsSchema,
+  rescheduleSchema,
+  slotSchema,
+  slotSuggestionSchema,
+} from "../schemas/scheduling"
+import { timeOffSchema } from "../schemas/staff"
+import { visitUpdateSchema } from "../schemas/visits"
+import {
+  clientIdSchema,
+  createPageSchema,
+  idParamsSchema,
+  reasonSchema,
+} from "../values/common"
+import type { RouteTable } from "./definition"
+
+export const schedulingRoutes = {
+  listSlots: {
+    method: "GET",
+    path: "/requests/:id/slots",
+    summary: "List the slots of a request's latest offer",
+    access: "user",
+    params: idParamsSchema,
+    response: createPageSchema(slotSchema),
+  },
+  offerSlots: {
+    method: "POST",
+    path: "/requests/:id/slots",
+    summary: "Offer slots, replacing the last offer",
+    access: "staff",
+    params: idParamsSchema,
+    body: offerSlotsSchema,
+    response: createPageSchema(slotSchema),
+    status: 201,
+  },
+  declineSlots: {
+    method: "POST",
+    path: "/requests/:id/slots/decline",
+    summary: "Say that none of the offered slots work",
+    access: "customer",
+    params: idParamsSchema,
+    body: z.object({ reason: reasonSchema }),
+  },
+  suggestSlots: {
+    method: "GET",
+    path: "/requests/:id/slot-suggestions",
+    summary: "Rank the best times to offer",
+    access: "staff",
+    params: idParamsSchema,
+    query: z.object({
+      durationMin: z.coerce
+        .number<number>()
+        .pipe(durationMinSchema)
+        .default(90),
+    }),
+    response: createPageSchema(slotSuggestionSchema),
+  },
+  bookSlot: {
+    method: "POST",
+    path: "/slots/:id/book",
+    summary: "Book an offered slot",
+    access: "customer",
+    params: idParamsSchema,
+    body: z.object({ clientId: clientIdSchema }),
+    response: appointmentSchema,
+    status: 201,
+  },
+  bookDirectly: {
+    method: "POST",
+    path: "/requests/:id/appointments",
+    summary: "Book a visit without an offer",
+    access: "staff",
+    params: idParamsSchema,
+    body: bookDirectlySchema,
+    response: appointmentSchema,
+    status: 201,
+  },
+  listAppointments: {
+    method: "GET",
+    path: "/appointments",
+    summary: "List appointments",
+    access: "user",
+    query: listAppointmentsQuerySchema,
+    response: createPageSchema(appointmentSchema),
+  },
+  getAppointment: {
+    method: "GET",
+    path: "/appointments/:id",
+    summary: "Read an appointment",
+    access: "user",
+    params: idParamsSchema,
+    response: appointmentSchema,
+  },
+  cancelAppointment: {
+    method: "POST",
+    path: "/appointments/:id/cancel",
+    summary: "Cancel a visit and keep its request",
+    access: "user",
+    params: idParamsSchema,
+    body: z.object({ reason: reasonSchema }),
+    response: appointmentSchema,
+  },
+  rescheduleAppointment: {
+    method: "POST",
+    path: "/appointments/:id/reschedule",
+    summary: "Move or reassign a visit",
+    access: "staff",
+    params: idParamsSchema,
+    body: rescheduleSchema,
+    response: appointmentSchema,
+  },
+  requestAnotherTime: {
+    method: "POST",
+    path: "/appointments/:id/change-request",
+    summary: "Ask for another time and keep the current one meanwhile",
+    access: "customer",
+    params: idParamsSchema,
+    body: z.object({ reason: reasonSchema }),
+    response: appointmentSchema,
+  },
+  updateVisit: {
+    method: "POST",
+    path: "/appointments/:id/progress",
+    summary: "Report on my way, no access, start or finish",
+    access: "staff",
+    params: idParamsSchema,
+    body: visitUpdateSchema,
+    response: appointmentSchema,
+  },
+  getWorkReportPdf: {
+    method: "GET",
+    path: "/appointments/:id/report/pdf",
+    summary: "Download a visit's work report as a PDF",
+    access: "user",
+    params: idParamsSchema,
+    fileType: "application/pdf",
+  },
+  getAgenda: {
+    method: "GET",
+    path: "/agenda",
+    summary: "Read the team's visits and time off for a range of days",
+    access: "staff",
+    query: agendaQuerySchema,
+    response: z.object({
+      appointments: z.array(appointmentSchema),
+      timeOff: z.array(timeOffSchema),
+    }),
+  },
+} as const satisfies RouteTable
