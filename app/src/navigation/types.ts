@@ -1,0 +1,58 @@
+import type { Area } from "@fusewell/contract"
+import type { NavigatorScreenParams } from "@react-navigation/native"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+
+export type TabParamList = {
+  Home: undefined
+  Appointments: undefined
+  Inbox: undefined
+  Agenda: undefined
+  Chats: undefined
+  Profile: undefined
+}
+
+type SignInParamList = {
+  PhoneSignIn: undefined
+  CodeEntry: { phone: string; resendAfter: number }
+  ProfileSetup: undefined
+}
+
+type CommonParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined
+  /** Customers and staff each register their own screen under this name. */
+  RequestDetail: { requestId: string }
+  PhotoViewer: { photoIds: string[]; initialIndex: number }
+  WorkReport: { requestId: string; appointmentId: string }
+  /** Without `threadId`, the customer's general support thread. */
+  Chat: { threadId?: string; requestId?: string; initialText?: string }
+  EditProfile: undefined
+  Privacy: undefined
+  DeleteAccount: undefined
+}
+
+type CustomerParamList = {
+  NewRequest: { area: Area; templateRequestId?: string }
+  History: undefined
+  BookAppointment: { requestId: string }
+  BookingConfirmed: { requestId: string; appointmentId: string }
+  Addresses: undefined
+  EditAddress: { addressId?: string }
+}
+
+type StaffParamList = {
+  PhonedInRequest: undefined
+  SendQuote: { requestId: string }
+  Visit: { requestId: string; appointmentId: string }
+  FinishVisit: { requestId: string; appointmentId: string }
+  Team: undefined
+  StaffMember: { staffId: string }
+  FirmDetails: undefined
+}
+
+export type RootStackParamList = SignInParamList &
+  CommonParamList &
+  CustomerParamList &
+  StaffParamList
+
+export type ScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>
