@@ -1,0 +1,50 @@
+const { COLOR_TOKENS, getThemeColors } = require("./src/theme/colors")
+const { FONT_FAMILIES, TYPE_SCALE } = require("./src/theme/typography")
+
+function mapEntries(object, mapEntry) {
+  return Object.fromEntries(Object.entries(object).map(mapEntry))
+}
+
+function createColorVariables(scheme) {
+  return mapEntries(getThemeColors(scheme), ([role, hex]) => [
+    `--color-${role}`,
+    hex
+      .match(/\w\w/g)
+      .map((channel) => parseInt(channel, 16))
+      .join(" "),
+  ])
+}
+
+/** @type {import("tailwindcss").Config} */
+module.exports = {
+  content: { relative: true, files: ["./src/**/*.{ts,tsx}"] },
+  presets: [require("nativewind/preset")],
+  // `font-bold` and its siblings select a font family instead.
+  corePlugins: { fontWeight: false },
+  theme: {
+    colors: {
+      transparent: "transparent",
+      ...mapEntries(COLOR_TOKENS, ([role]) => [
+        role,
+        `rgb(var(--color-${role}) / <alpha-value>)`,
+      ]),
+    },
+    fontFamily: FONT_FAMILIES,
+    fontSize: mapEntries(TYPE_SCALE, ([name, { fontSize, lineHeight }]) => [
+      name,
+      [`${fontSize}px`, `${lineHeight}px`],
+    ]),
+    extend: {
+      borderRadius: { tile: "10px", card: "12px", sheet: "20px" },
+    },
+  },
+  plugins: [
+    ({ addBase }) =>
+      addBase({
+        ":root": createColorVariables("light"),
+        "@media (prefers-color-scheme: dark)": {
+          ":root": createColorVariables("dark"),
+        },
+      }),
+  ],
+}
