@@ -10,9 +10,9 @@ const TEST_FILES = ["**/test/**", "e2e/**"]
 const NATIVE_ONLY_LIBRARIES = [
   "@dr.pogodin/react-native-fs",
   "@notifee/react-native",
+  "@react-native-community/image-editor",
   "@react-native-community/netinfo",
   "react-native-calendar-events",
-  "react-native-compressor",
   "react-native-device-info",
   "react-native-geolocation-service",
   "react-native-get-random-values",
