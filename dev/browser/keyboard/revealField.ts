@@ -1,0 +1,49 @@
+const FIELD_MARGIN_PX = 16
+const PROBE_STEP_PX = 4
+
+function findScrollView(field: HTMLElement): HTMLElement | null {
+  let ancestor = field.parentElement
+  while (
+    ancestor &&
+    !/auto|scroll/.test(getComputedStyle(ancestor).overflowY)
+  ) {
+    ancestor = ancestor.parentElement
+  }
+  return ancestor
+}
+
+/** Returns the lowest y of `scrollView` that neither the keyboard nor a sticky footer covers. */
+function findVisibleBottom(scrollView: HTMLElement): number {
+  const { top, bottom, left, width } = scrollView.getBoundingClientRect()
+  for (let y = bottom; y > top; y -= PROBE_STEP_PX) {
+    if (scrollView.contains(document.elementFromPoint(left + width / 2, y - 1)))
+      return y
+  }
+  return bottom
+}
+
+/**
+ * Does the part of keyboard avoidance that needs a native scroll view: adds a
+ * content inset and scrolls `field` into view. Returns a function that removes the inset.
+ */
+export function revealField(field: HTMLElement): (() => void) | undefined {
+  const scrollView = findScrollView(field)
+  if (!scrollView) return undefined
+
+  const { top, bottom } = scrollView.getBoundingClientRect()
+  const visibleBottom = findVisibleBottom(scrollView)
+  scrollView.style.setProperty(
+    "--keyboard-inset",
+    `${bottom - visibleBottom}px`
+  )
+  scrollView.toggleAttribute("data-keyboard-inset", true)
+
+  const fieldBounds = field.getBoundingClientRect()
+  const coveredHeight = fieldBounds.bottom + FIELD_MARGIN_PX - visibleBottom
+  scrollView.scrollTop += Math.max(
+    0,
+    Math.min(coveredHeight, fieldBounds.top - top)
+  )
+
+  return () => scrollView.toggleAttribute("data-keyboard-inset", false)
+}

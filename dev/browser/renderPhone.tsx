@@ -1,0 +1,36 @@
+import type { Root } from "react-dom/client"
+import { App } from "../../app/src/App"
+import { createServices } from "./createServices"
+import { openDevice } from "./device/device"
+import { DrawnKeyboardProvider } from "./keyboard/DrawnKeyboardProvider"
+import { createNetwork } from "./standIns/network"
+import { setAppState } from "./system/appState"
+import { SystemOverlay } from "./system/SystemOverlay"
+import { createSystemUi } from "./system/systemUi"
+
+interface PhoneOptions {
+  phoneId: string
+  /** Draws a status bar and a home bar, and reports their safe-area insets. */
+  isFramed: boolean
+}
+
+export function renderPhone(root: Root, { phoneId, isFramed }: PhoneOptions) {
+  const device = openDevice(phoneId)
+  const network = createNetwork(device)
+  const systemUi = createSystemUi()
+
+  document.documentElement.toggleAttribute("data-framed", isFramed)
+  window.simulator = { device, systemUi, setAppState }
+
+  root.render(
+    <DrawnKeyboardProvider device={device}>
+      <App services={createServices(device, network, systemUi)} />
+      <SystemOverlay
+        device={device}
+        network={network}
+        systemUi={systemUi}
+        isFramed={isFramed}
+      />
+    </DrawnKeyboardProvider>
+  )
+}
