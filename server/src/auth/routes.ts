@@ -1,0 +1,3 @@
+import type { RouteHandlers } from "../http/handlers"
+
+export const authHandlers = {} satisfies Partial<RouteHandlers>

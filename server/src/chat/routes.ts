@@ -1,0 +1,12 @@
+import type { RouteHandlers } from "../http/handlers"
+import { listMessages } from "./messages/listMessages"
+import { countThreads } from "./threads/queries"
+import { getSupportThread, getThread, listThreads } from "./threads/readThreads"
+
+export const chatHandlers = {
+  listThreads,
+  countThreads: ({ db, actor }) => countThreads(db, actor),
+  getSupportThread,
+  getThread: (context, { params }) => getThread(context, params.id),
+  listMessages,
+} satisfies Partial<RouteHandlers>

@@ -1,0 +1,31 @@
+import pg from "pg"
+
+// SQLSTATE classes: connection exception, transaction rollback, insufficient resources,
+// object not in prerequisite state, operator intervention.
+const TRANSIENT_SQL_STATE = /^(08|40|53|55|57)/
+const DRIVER_CONNECTION_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying|Client has encountered a connection error)/
+
+export function isConstraintViolation(
+  error: unknown,
+  constraintName: string
+): boolean {
+  return (
+    error instanceof pg.DatabaseError && error.constraint === constraintName
+  )
+}
+
+/** True when `error` comes from an unavailable database, network or disk, so a retry may succeed. */
+export function isTransientError(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) {
+    return (
+      error.severity === "FATAL" || TRANSIENT_SQL_STATE.test(error.code ?? "")
+    )
+  }
+  if (error instanceof AggregateError)
+    return error.errors.every(isTransientError)
+  return (
+    error instanceof Error &&
+    ("syscall" in error || DRIVER_CONNECTION_MESSAGE.test(error.message))
+  )
+}

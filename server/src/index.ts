@@ -1,0 +1,10 @@
+export type { Clock, ServerContext } from "./context"
+export {
+  createServer,
+  type FusewellServer,
+  type ServerDependencies,
+} from "./createServer"
+export { migrateDatabase } from "./db/migrate"
+export { DEFAULT_LIMITS, type ServerLimits } from "./limits"
+export { createLogger } from "./logger"
+export type { Mail, MailSender, SmsSender, TextMessage } from "./senders/types"

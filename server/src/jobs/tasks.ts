@@ -1,0 +1,14 @@
+import type { ServerContext } from "../context"
+
+/** A job's payload holds ids only, since it outlives an account's deletion. */
+type Task = (context: ServerContext, payload: never) => Promise<void>
+
+export const tasks = {} satisfies Record<string, Task>
+
+export type TaskName = keyof typeof tasks
+export type TaskPayload<Name extends TaskName> = Parameters<
+  (typeof tasks)[Name]
+>[1]
+
+/** Recurring tasks, as cron patterns in UTC. */
+export const schedules: { task: TaskName; match: string }[] = []

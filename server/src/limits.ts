@@ -1,0 +1,16 @@
+export const DEFAULT_LIMITS = {
+  maxJsonBodyBytes: 128 * 1024,
+  /** Per user and server process. */
+  writesPerMinute: 1200,
+  maxFrameBytes: 32 * 1024,
+  /** Per user and server process. */
+  framesPerSecond: 500,
+  /** Frames of one socket that wait for their turn. */
+  maxQueuedFrames: 500,
+  /** Bytes that a slow reader may leave unread before its socket is dropped. */
+  maxSocketBufferBytes: 1024 * 1024,
+  maxSocketsPerUser: 100,
+  socketPingIntervalMs: 30_000,
+}
+
+export type ServerLimits = typeof DEFAULT_LIMITS

@@ -1,0 +1,3 @@
+import type { RouteHandlers } from "../http/handlers"
+
+export const photoHandlers = {} satisfies Partial<RouteHandlers>
