@@ -1,0 +1,5 @@
+<resources>
+    <color name="page">#FFFFFF</color>
+    <color name="accent">#CC0000</color>
+    <color name="ic_launcher_background">#CC0000</color>
+</resources>
