@@ -19,8 +19,8 @@ export function findOneTimeCode({
   return ONE_TIME_CODE.exec(text)?.[0]
 }
 
-export function getLastCode(
-  messages: SentMessage[],
+export function findLatestCode(
+  messages: Pick<SentMessage, "to" | "text">[],
   recipient: string
 ): string {
   const code = messages

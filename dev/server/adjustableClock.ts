@@ -20,3 +20,17 @@ export function createAdjustableClock(
     },
   }
 }
+
+/** A clock that starts at the system's time, and keeps running when it is moved. */
+export function createRunningClock(): AdjustableClock {
+  let offsetMs = 0
+  return {
+    now: () => new Date(Date.now() + offsetMs),
+    setTime(time) {
+      offsetMs = new Date(time).getTime() - Date.now()
+    },
+    advanceTime(milliseconds) {
+      offsetMs += milliseconds
+    },
+  }
+}

@@ -1,41 +1,35 @@
 import type { Mail, MailSender, SmsSender, TextMessage } from "@fusewell/server"
+import type { SentMessage } from "../sentMessage"
 
 export interface RecordingSenders {
   smsSender: SmsSender
   mailSender: MailSender
   texts: TextMessage[]
   mails: Mail[]
+  /** Texts and mails together, in the order sent. */
+  sentMessages: SentMessage[]
 }
 
 /** Senders that keep each message in memory and deliver nothing. */
 export function createRecordingSenders(): RecordingSenders {
   const texts: TextMessage[] = []
   const mails: Mail[] = []
+  const sentMessages: SentMessage[] = []
   return {
     texts,
     mails,
+    sentMessages,
     smsSender: {
       async sendSms(message) {
         texts.push(message)
+        sentMessages.push({ channel: "sms", ...message })
       },
     },
     mailSender: {
       async sendMail(mail) {
         mails.push(mail)
+        sentMessages.push({ channel: "email", ...mail })
       },
     },
   }
-}
-
-/** Returns the last one-time code among the `messages` sent to `recipient`. */
-export function findLatestCode(
-  messages: (TextMessage | Mail)[],
-  recipient: string
-): string {
-  const code = messages
-    .filter(({ to }) => to === recipient)
-    .flatMap(({ text }) => text.match(/\b\d{6}\b/) ?? [])
-    .at(-1)
-  if (!code) throw new Error(`No one-time code was sent to ${recipient}`)
-  return code
 }

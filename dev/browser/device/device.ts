@@ -78,12 +78,10 @@ export function openDevice(phoneId: string) {
     },
     openNotification(notificationId: string) {
       notifications.set(
-        notifications
-          .get()
-          .map((notification) => ({
-            ...notification,
-            isOpened: notification.id === notificationId,
-          }))
+        notifications.get().map((notification) => ({
+          ...notification,
+          isOpened: notification.id === notificationId,
+        }))
       )
     },
     /** Erases the app's data, its permissions and the calendar, and keeps the phone's switches. */

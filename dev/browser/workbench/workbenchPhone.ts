@@ -3,7 +3,7 @@ import { createRef } from "react"
 import { flushSync } from "react-dom"
 import { createAuthBackend } from "../../../app/adapters/authBackend"
 import { createHttpClient } from "../../../app/adapters/httpClient"
-import { getLastCode } from "../../sentMessage"
+import { findLatestCode } from "../../sentMessage"
 import { openDevice } from "../device/device"
 import { createObservable } from "../device/observable"
 import { fetchSentMessages, SERVER_URL } from "../gateway"
@@ -44,7 +44,7 @@ export function createWorkbenchPhone(role: Role, label: string) {
     /** Signs in as a user does, reading the code from the sent texts. */
     async signIn(phone: string) {
       await authBackend.requestCode({ phone })
-      const code = getLastCode(await fetchSentMessages(), phone)
+      const code = findLatestCode(await fetchSentMessages(), phone)
       const { user, ...tokens } = await authBackend.verifyCode({
         phone,
         code,

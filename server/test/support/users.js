@@ -1,7 +1,7 @@
 import { decodeJwt } from "jose"
 import { createApiClient } from "../../../dev/apiClient"
-import { findLatestCode } from "../../../dev/server/recordingSenders"
-import { OWNER_PHONE } from "./testServer"
+import { findLatestCode } from "../../../dev/sentMessage"
+import { OWNER_PHONE } from "./startTestServer"
 
 let phoneCount = 0
 
