@@ -1,0 +1,43 @@
+import { InputFocusContext } from "components/Input/InputFocusContext"
+import { useEffect, useRef, useState, type ReactNode } from "react"
+import { ScrollView, View, type TextInput } from "react-native"
+
+interface SheetScrollViewProps {
+  contentClassName: string
+  children: ReactNode
+}
+
+/** Keeps the focused input centred while the keyboard shrinks the viewport. */
+export function SheetScrollView({
+  contentClassName,
+  children,
+}: SheetScrollViewProps) {
+  const scrollRef = useRef<ScrollView>(null)
+  const contentRef = useRef<View>(null)
+  const [focusedInput, setFocusedInput] = useState<TextInput | null>(null)
+  const [viewportHeight, setViewportHeight] = useState(0)
+
+  useEffect(() => {
+    if (!contentRef.current) return
+    focusedInput?.measureLayout(contentRef.current, (_x, y, _width, height) =>
+      scrollRef.current?.scrollTo({
+        y: Math.max(0, y - Math.max(0, viewportHeight - height) / 2),
+      })
+    )
+  }, [focusedInput, viewportHeight])
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+    >
+      <View ref={contentRef} collapsable={false} className={contentClassName}>
+        <InputFocusContext.Provider value={setFocusedInput}>
+          {children}
+        </InputFocusContext.Provider>
+      </View>
+    </ScrollView>
+  )
+}
