@@ -1,6 +1,9 @@
 import type { Area } from "@fusewell/contract"
 import type { NavigatorScreenParams } from "@react-navigation/native"
-import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack"
 
 export type TabParamList = {
   Home: undefined
@@ -56,3 +59,5 @@ export type RootStackParamList = SignInParamList &
 
 export type ScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>
+
+export type AppNavigation = NativeStackNavigationProp<RootStackParamList>

@@ -1,0 +1,5 @@
+import { Screen } from "components/Screen/Screen"
+
+export function SendQuoteScreen() {
+  return <Screen />
+}
