@@ -14,10 +14,10 @@ CREATE TABLE photos (
   -- The photo's index in its request or work report.
   position integer NOT NULL DEFAULT 0,
   created_at timestamptz(3) NOT NULL,
-  UNIQUE (uploader_id, client_id),
+  CONSTRAINT photos_client_id UNIQUE (uploader_id, client_id),
   CHECK (num_nonnulls(request_id, appointment_id, thread_id) <= 1)
 );
-CREATE INDEX photos_customer ON photos (customer_id, created_at);
+CREATE INDEX photos_customer ON photos (customer_id);
 CREATE INDEX photos_request ON photos (request_id) WHERE request_id IS NOT NULL;
 CREATE INDEX photos_appointment ON photos (appointment_id) WHERE appointment_id IS NOT NULL;
 CREATE INDEX photos_thread ON photos (thread_id) WHERE thread_id IS NOT NULL;

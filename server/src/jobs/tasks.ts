@@ -1,9 +1,14 @@
 import type { ServerContext } from "../context"
+import { removePhotoFiles } from "../photos/photoFiles"
+import { sweepPhotos } from "../photos/sweepPhotos"
 
 /** A job's payload holds ids only, since it outlives an account's deletion. */
 type Task = (context: ServerContext, payload: never) => Promise<void>
 
-export const tasks = {} satisfies Record<string, Task>
+export const tasks = { removePhotoFiles, sweepPhotos } satisfies Record<
+  string,
+  Task
+>
 
 export type TaskName = keyof typeof tasks
 export type TaskPayload<Name extends TaskName> = Parameters<
@@ -11,4 +16,6 @@ export type TaskPayload<Name extends TaskName> = Parameters<
 >[1]
 
 /** Recurring tasks, as cron patterns in UTC. */
-export const schedules: { task: TaskName; match: string }[] = []
+export const schedules: { task: TaskName; match: string }[] = [
+  { task: "sweepPhotos", match: "17 * * * *" },
+]

@@ -1,3 +1,8 @@
 import type { RouteHandlers } from "../http/handlers"
+import { getPhoto } from "./getPhoto"
+import { uploadPhoto } from "./uploadPhoto"
 
-export const photoHandlers = {} satisfies Partial<RouteHandlers>
+export const photoHandlers = {
+  uploadPhoto,
+  getPhoto,
+} satisfies Partial<RouteHandlers>
