@@ -14,6 +14,6 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which React Native's preset does not transform.
     "@babel/plugin-transform-export-namespace-from",
-    ["module-resolver", { alias: sourceAliases }],
+    ["module-resolver", { alias: sourceAliases, extensions: [".ts", ".tsx"] }],
   ],
 }

@@ -1,0 +1,2 @@
+// Stands for global.css, which NativeWind compiles only under Metro.
+export {}
