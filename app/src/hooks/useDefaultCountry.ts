@@ -11,6 +11,6 @@ export function useDefaultCountry(): CountryCode {
   const { device } = useServices()
   const deviceRegion = device.localeTags
     .flatMap((tag) => tag.split("-"))
-    .find(isSupportedCountry)
+    .find((subtag) => isSupportedCountry(subtag))
   return firm?.country ?? deviceRegion ?? FALLBACK_COUNTRY
 }

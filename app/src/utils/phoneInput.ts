@@ -65,7 +65,7 @@ export function searchCountries(query: string, language: Language): Country[] {
   const foldedQuery = foldSearchText(query)
   const dialCodePrefix = `+${foldedQuery.replace(INTERNATIONAL_PREFIX, "")}`
   return Object.keys(names)
-    .filter(isSupportedCountry)
+    .filter((code) => isSupportedCountry(code))
     .map((code) => ({ code, name: names[code], dialCode: getDialCode(code) }))
     .filter(
       ({ code, name, dialCode }) =>
