@@ -49,7 +49,9 @@ CREATE TABLE firm (
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  refresh_token_hash bytea NOT NULL,
+  refresh_token_hash bytea NOT NULL UNIQUE,
+  -- Accepted until its successor is used, so that a lost refresh reply can be retried.
+  previous_refresh_token_hash bytea UNIQUE,
   device_name text NOT NULL DEFAULT '',
   created_at timestamptz(3) NOT NULL,
   last_used_at timestamptz(3) NOT NULL,
@@ -57,8 +59,27 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_user ON sessions (user_id);
 
+-- One row for each sign-in number or e-mail confirmation. key and code_hash are keyed hashes.
+CREATE TABLE one_time_codes (
+  key bytea PRIMARY KEY,
+  code_hash bytea,
+  expires_at timestamptz(3),
+  resend_at timestamptz(3) NOT NULL,
+  wrong_attempt_count integer NOT NULL DEFAULT 0,
+  locked_until timestamptz(3),
+  CHECK ((code_hash IS NULL) = (expires_at IS NULL))
+);
+
+-- Fixed-window counts of sent codes. key is a keyed hash.
+CREATE TABLE send_counters (
+  key bytea PRIMARY KEY,
+  send_count integer NOT NULL CHECK (send_count >= 0),
+  expires_at timestamptz(3) NOT NULL
+);
+
 CREATE TABLE addresses (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  position bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   client_id uuid,
   label text NOT NULL CHECK (char_length(label) BETWEEN 1 AND 40),

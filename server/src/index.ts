@@ -5,6 +5,7 @@ export {
   type ServerDependencies,
 } from "./createServer"
 export { migrateDatabase } from "./db/migrate"
+export { createFirm, type NewFirm } from "./firm/createFirm"
 export { DEFAULT_LIMITS, type ServerLimits } from "./limits"
 export { createLogger } from "./logger"
 export type { Mail, MailSender, SmsSender, TextMessage } from "./senders/types"

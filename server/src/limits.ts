@@ -11,6 +11,12 @@ export const DEFAULT_LIMITS = {
   maxSocketBufferBytes: 1024 * 1024,
   maxSocketsPerUser: 100,
   socketPingIntervalMs: 30_000,
+  /** One-time codes for one phone number, or for one account's e-mail addresses. */
+  codesPerRecipientPerDay: 20,
+  /** Sign-in codes requested from one IPv4 address or IPv6 /64 network. */
+  codesPerNetworkPerHour: 200,
+  /** Sign-in texts to all numbers outside the firm's country, taken together. */
+  foreignCodesPerDay: 100,
 }
 
 export type ServerLimits = typeof DEFAULT_LIMITS

@@ -36,6 +36,10 @@ export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone
 }
 
+export function isDomesticPhone(phone: string, country: CountryCode): boolean {
+  return parsePhoneNumberFromString(phone)?.country === country
+}
+
 export function createPhoneSchema(defaultCountry?: CountryCode) {
   return z
     .string()

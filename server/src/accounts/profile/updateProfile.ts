@@ -1,0 +1,33 @@
+import type { ParsedRouteInput, User } from "@fusewell/contract"
+import type { UserContext } from "../../context"
+import { publishAccountChange } from "../publishAccountChange"
+import { updateUser } from "./queries"
+import { lockProfile } from "./readProfile"
+
+export function updateProfile(
+  { db, actor }: UserContext,
+  { body }: ParsedRouteInput<"updateMe">
+): Promise<User> {
+  return db.runTransaction(async (tx) => {
+    const previous = await lockProfile(tx, actor.id)
+    const isEmailKept =
+      body.email === undefined || body.email === previous.email
+    const user: User = {
+      ...previous,
+      ...body,
+      isNew: previous.isNew && body.fullName === undefined,
+      isEmailConfirmed: previous.isEmailConfirmed && isEmailKept,
+    }
+    await updateUser(tx, user)
+
+    publishAccountChange(tx, user.id)
+    if (user.role === "staff" && user.fullName !== previous.fullName) {
+      tx.publish({
+        kind: "frame",
+        audience: { kind: "staff" },
+        frame: { type: "staff:changed" },
+      })
+    }
+    return user
+  })
+}

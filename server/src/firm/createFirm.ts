@@ -1,0 +1,49 @@
+import { tradeSchema, type Firm, type WorkingPeriod } from "@fusewell/contract"
+import type { Database } from "../db/database"
+import { ApiError } from "../http/ApiError"
+import { getCountryDefaults } from "./countryDefaults"
+import { insertFirm, insertOwner } from "./queries"
+
+const OWNER_WEEKLY_HOURS: WorkingPeriod[] = [1, 2, 3, 4, 5].map((weekday) => ({
+  weekday,
+  start: "08:00",
+  end: "18:00",
+}))
+
+export interface NewFirm extends Pick<
+  Firm,
+  "name" | "supportPhone" | "country" | "timeZone" | "currency"
+> {
+  ownerName: string
+  ownerPhone: string
+}
+
+/** The owner starts with every trade and weekday hours, so that a one-person firm gets suggested slots. */
+export function createFirm(
+  db: Database,
+  fields: NewFirm,
+  now: Date
+): Promise<void> {
+  const { ownerName, ownerPhone, ...firm } = fields
+
+  return db.runTransaction(async (tx) => {
+    const isCreated = await insertFirm(tx, {
+      ...firm,
+      ...getCountryDefaults(firm.country),
+      emergencyPhone: firm.supportPhone,
+    })
+    if (!isCreated)
+      throw new ApiError("invalid_status", "This database already holds a firm")
+
+    await insertOwner(
+      tx,
+      {
+        phone: ownerPhone,
+        fullName: ownerName,
+        trades: tradeSchema.options,
+        weeklyHours: OWNER_WEEKLY_HOURS,
+      },
+      now
+    )
+  })
+}
