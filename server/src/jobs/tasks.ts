@@ -1,3 +1,4 @@
+import { purgeSignInRecords } from "../auth/purgeSignInRecords"
 import type { ServerContext } from "../context"
 import { removePhotoFiles } from "../photos/photoFiles"
 import { sweepPhotos } from "../photos/sweepPhotos"
@@ -5,10 +6,11 @@ import { sweepPhotos } from "../photos/sweepPhotos"
 /** A job's payload holds ids only, since it outlives an account's deletion. */
 type Task = (context: ServerContext, payload: never) => Promise<void>
 
-export const tasks = { removePhotoFiles, sweepPhotos } satisfies Record<
-  string,
-  Task
->
+export const tasks = {
+  purgeSignInRecords,
+  removePhotoFiles,
+  sweepPhotos,
+} satisfies Record<string, Task>
 
 export type TaskName = keyof typeof tasks
 export type TaskPayload<Name extends TaskName> = Parameters<
@@ -18,4 +20,5 @@ export type TaskPayload<Name extends TaskName> = Parameters<
 /** Recurring tasks, as cron patterns in UTC. */
 export const schedules: { task: TaskName; match: string }[] = [
   { task: "sweepPhotos", match: "17 * * * *" },
+  { task: "purgeSignInRecords", match: "43 * * * *" },
 ]

@@ -4,6 +4,7 @@ import path from "node:path"
 import { createTemporaryDatabase } from "../../../dev/database/databases"
 import { createAdjustableClock } from "../../../dev/server/adjustableClock"
 import { startLocalServer } from "../../../dev/server/localServer"
+import { LIFTED_LIMITS } from "../../../dev/server/liftedLimits"
 import { createRecordingSenders } from "../../../dev/server/recordingSenders"
 import { createFirm, createLogger, DEFAULT_LIMITS } from "../../src"
 
@@ -41,7 +42,7 @@ export async function startTestServer({
     photoDirectory,
     tokenSecret: TOKEN_SECRET,
     clock: createAdjustableClock(START_TIME),
-    limits: { ...DEFAULT_LIMITS, writesPerMinute: 1_000_000, ...limits },
+    limits: { ...DEFAULT_LIMITS, ...LIFTED_LIMITS, ...limits },
     logger: createLogger("debug", { write: (line) => logLines.push(line) }),
     ...overrides,
   }
