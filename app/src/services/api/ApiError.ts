@@ -45,3 +45,11 @@ export function toApiError(error: unknown): ApiError {
   const code = isTooLarge ? "payload_too_large" : "service_unavailable"
   return new ApiError({ code, message })
 }
+
+/** True when the server says that the record no longer exists for this user. */
+export function isGoneError(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    (error.code === "not_found" || error.code === "forbidden")
+  )
+}

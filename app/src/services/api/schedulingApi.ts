@@ -1,0 +1,133 @@
+import type { Appointment, RouteInput, Slot } from "@fusewell/contract"
+import { formatISO } from "date-fns/formatISO"
+import { parseISO } from "date-fns/parseISO"
+import { startOfISOWeek } from "date-fns/startOfISOWeek"
+import type { AppThunk } from "store/types"
+import { api } from "./api"
+import { defineList, defineMutation, defineQuery } from "./defineEndpoint"
+import { createRowUpdate, replaceItem } from "./paging"
+import { updateRequest } from "./requestApi"
+import { getRequestTags, type Tag } from "./tags"
+
+/** The agenda's arguments for the week, from Monday, that holds `date`. The prefetched entry has the same ones. */
+export function getWeekAgendaArgs(date: string): RouteInput<"getAgenda"> {
+  const monday = startOfISOWeek(parseISO(date))
+  return { query: { from: formatISO(monday, { representation: "date" }) } }
+}
+
+function getScheduleTags(): Tag[] {
+  return ["Schedule"]
+}
+
+function storeAppointment(appointment: Appointment): AppThunk {
+  return (dispatch, getState) => {
+    const { selectEntriesForEndpoint, updateQueryData } = schedulingApi.util
+    const state = getState()
+    const args = { params: { id: appointment.id } }
+
+    dispatch(updateQueryData("getAppointment", args, () => appointment))
+    dispatch(
+      updateRequest(appointment.requestId, ({ appointments }) => {
+        if (!replaceItem(appointments, appointment)) {
+          appointments.unshift(appointment)
+        }
+      })
+    )
+    for (const list of selectEntriesForEndpoint(state, "listAppointments")) {
+      const update = createRowUpdate(list.data, appointment)
+      dispatch(updateQueryData("listAppointments", list.originalArgs, update))
+    }
+    for (const agenda of selectEntriesForEndpoint(state, "getAgenda")) {
+      dispatch(
+        updateQueryData("getAgenda", agenda.originalArgs, (draft) => {
+          replaceItem(draft.appointments, appointment)
+        })
+      )
+    }
+  }
+}
+
+function storeOffer(requestId: string, slots: Slot[]): AppThunk {
+  return updateRequest(requestId, (request) => {
+    request.slots = slots
+    request.hasOpenOffer = true
+  })
+}
+
+function closeOffer(requestId: string): AppThunk {
+  return updateRequest(requestId, (request) => {
+    request.hasOpenOffer = false
+  })
+}
+
+function storeBooking(appointment: Appointment): AppThunk {
+  return (dispatch) => {
+    dispatch(storeAppointment(appointment))
+    dispatch(closeOffer(appointment.requestId))
+  }
+}
+
+const appointmentReplyOptions = {
+  invalidates: (_args: unknown, appointment?: Appointment) =>
+    getRequestTags(appointment?.requestId),
+  storeReply: storeAppointment,
+}
+
+const bookingOptions = { ...appointmentReplyOptions, storeReply: storeBooking }
+
+export const schedulingApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listSlots: defineQuery(build, "listSlots", { provides: getScheduleTags }),
+    offerSlots: defineMutation(build, "offerSlots", {
+      invalidates: ({ params }) => getRequestTags(params.id),
+      storeReply: ({ items }, { params }) => storeOffer(params.id, items),
+    }),
+    declineSlots: defineMutation(build, "declineSlots", {
+      invalidates: ({ params }) => getRequestTags(params.id),
+      storeReply: (_reply, { params }) => closeOffer(params.id),
+    }),
+    suggestSlots: defineQuery(build, "suggestSlots", {
+      provides: getScheduleTags,
+      keepUnusedDataFor: 0,
+    }),
+    bookSlot: defineMutation(build, "bookSlot", bookingOptions),
+    bookDirectly: defineMutation(build, "bookDirectly", bookingOptions),
+    listAppointments: defineList(build, "listAppointments", "Schedule"),
+    getAppointment: defineQuery(build, "getAppointment", {
+      provides: getScheduleTags,
+    }),
+    cancelAppointment: defineMutation(
+      build,
+      "cancelAppointment",
+      appointmentReplyOptions
+    ),
+    rescheduleAppointment: defineMutation(
+      build,
+      "rescheduleAppointment",
+      appointmentReplyOptions
+    ),
+    requestAnotherTime: defineMutation(
+      build,
+      "requestAnotherTime",
+      appointmentReplyOptions
+    ),
+    /** Screens send visit updates through the outbox. */
+    updateVisit: defineMutation(build, "updateVisit", appointmentReplyOptions),
+    getAgenda: defineQuery(build, "getAgenda", { provides: getScheduleTags }),
+  }),
+})
+
+export const {
+  useListSlotsQuery,
+  useOfferSlotsMutation,
+  useDeclineSlotsMutation,
+  useSuggestSlotsQuery,
+  useBookSlotMutation,
+  useBookDirectlyMutation,
+  useListAppointmentsInfiniteQuery,
+  useGetAppointmentQuery,
+  useCancelAppointmentMutation,
+  useRescheduleAppointmentMutation,
+  useRequestAnotherTimeMutation,
+  useGetAgendaQuery,
+} = schedulingApi

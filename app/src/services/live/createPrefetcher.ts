@@ -1,0 +1,99 @@
+import type { Appointment, User } from "@fusewell/contract"
+import { accountApi } from "services/api/accountApi"
+import { chatApi } from "services/api/chatApi"
+import { firmApi } from "services/api/firmApi"
+import { officeApi } from "services/api/officeApi"
+import { requestApi } from "services/api/requestApi"
+import { getWeekAgendaArgs, schedulingApi } from "services/api/schedulingApi"
+import { staffApi } from "services/api/staffApi"
+import type {
+  AccountService,
+  EngineContext,
+  SyncTrigger,
+} from "services/engine/types"
+import type { PhotoCache } from "services/photos/createPhotoCache"
+import { prefetchThread, type QuerySubscription } from "./prefetch"
+
+const MINUTE_MS = 60_000
+const DAY_MS = 24 * 60 * MINUTE_MS
+
+/**
+ * Subscribes to what must open offline even if no screen has shown it. A
+ * subscribed entry is refetched when it changes and is never evicted.
+ */
+export function createPrefetcher(
+  { store }: EngineContext,
+  photoCache: PhotoCache
+): AccountService {
+  const { dispatch } = store
+  const subscriptionsByRequestId = new Map<string, QuerySubscription[]>()
+  let accountSubscriptions: QuerySubscription[] = []
+
+  function start(user: User): void {
+    accountSubscriptions = [
+      dispatch(firmApi.endpoints.getFirm.initiate()),
+      dispatch(accountApi.endpoints.getMe.initiate()),
+      ...(user.role === "staff"
+        ? [dispatch(staffApi.endpoints.listStaff.initiate())]
+        : [
+            dispatch(accountApi.endpoints.listAddresses.initiate()),
+            dispatch(chatApi.endpoints.getSupportThread.initiate()),
+          ]),
+    ]
+  }
+
+  async function fetchVisits(date: string): Promise<Appointment[]> {
+    const { getAgenda } = schedulingApi.endpoints
+    const agenda = dispatch(getAgenda.initiate(getWeekAgendaArgs(date)))
+    const { appointments } = await agenda.unwrap().finally(agenda.unsubscribe)
+    return appointments.filter(({ start }) => start.startsWith(date))
+  }
+
+  async function subscribeToJob(requestId: string): Promise<void> {
+    if (subscriptionsByRequestId.has(requestId)) return
+    const args = { params: { id: requestId } }
+    const request = dispatch(requestApi.endpoints.getRequest.initiate(args))
+    const office = dispatch(officeApi.endpoints.getOfficeDetail.initiate(args))
+    subscriptionsByRequestId.set(requestId, [request, office])
+
+    const { threadId, photos } = await request.unwrap()
+    dispatch(prefetchThread(threadId))
+    for (const { id } of photos) await photoCache.loadPhoto(id, "full")
+  }
+
+  function releaseJobsExcept(requestIds: string[]): void {
+    for (const [requestId, subscriptions] of subscriptionsByRequestId) {
+      if (requestIds.includes(requestId)) continue
+      for (const subscription of subscriptions) subscription.unsubscribe()
+      subscriptionsByRequestId.delete(requestId)
+    }
+  }
+
+  /** Subscribes to the technician's jobs for today and tomorrow. */
+  async function sync(trigger: SyncTrigger): Promise<void> {
+    const { user, firm } = store.getState().session
+    if (user?.role !== "staff" || trigger === "network") return
+
+    const firmNowMs = Date.now() + (firm?.utcOffsetMin ?? 0) * MINUTE_MS
+    const dates = [firmNowMs, firmNowMs + DAY_MS].map((timeMs) =>
+      new Date(timeMs).toISOString().slice(0, "yyyy-MM-dd".length)
+    )
+    const visits = (await Promise.all(dates.map(fetchVisits))).flat()
+    if (store.getState().session.user?.id !== user.id) return
+
+    const requestIds = visits
+      .filter(({ technicianId }) => technicianId === user.id)
+      .filter(({ status }) => status === "confirmed")
+      .map(({ requestId }) => requestId)
+    releaseJobsExcept(requestIds)
+    await Promise.all(requestIds.map(subscribeToJob))
+  }
+
+  function stop(): void {
+    releaseJobsExcept([])
+    for (const subscription of accountSubscriptions) subscription.unsubscribe()
+    accountSubscriptions = []
+  }
+
+  return { start, sync, stop }
+}
