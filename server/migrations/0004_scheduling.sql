@@ -1,3 +1,6 @@
+-- The idempotency key of the call that made the user a staff member.
+ALTER TABLE users ADD COLUMN staff_client_id uuid;
+
 CREATE TABLE time_off (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   technician_id uuid NOT NULL REFERENCES users,
@@ -6,6 +9,7 @@ CREATE TABLE time_off (
   end_at timestamptz(3) NOT NULL CHECK (end_at > start_at),
   UNIQUE (technician_id, client_id)
 );
+CREATE INDEX time_off_end ON time_off (end_at);
 
 -- A slot reserves nothing, so one time can be offered on several requests.
 CREATE TABLE slots (
@@ -14,9 +18,11 @@ CREATE TABLE slots (
   technician_id uuid NOT NULL REFERENCES users,
   start_at timestamptz(3) NOT NULL,
   end_at timestamptz(3) NOT NULL CHECK (end_at > start_at),
-  is_replaced boolean NOT NULL DEFAULT false
+  is_replaced boolean NOT NULL DEFAULT false,
+  is_declined boolean NOT NULL DEFAULT false
 );
 CREATE INDEX slots_request ON slots (request_id);
+CREATE INDEX slots_start ON slots (start_at) WHERE NOT is_replaced;
 
 CREATE TABLE appointments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -39,7 +45,9 @@ CREATE TABLE appointments (
   ) WHERE (status = 'confirmed')
 );
 CREATE INDEX appointments_request ON appointments (request_id, position);
-CREATE INDEX appointments_slot ON appointments (slot_id);
+CREATE INDEX appointments_slot ON appointments (slot_id) WHERE slot_id IS NOT NULL;
+CREATE INDEX appointments_start ON appointments (start_at, id);
+CREATE INDEX appointments_technician ON appointments (technician_id, start_at, id);
 CREATE UNIQUE INDEX appointments_one_confirmed ON appointments (request_id)
   WHERE status = 'confirmed';
 
@@ -51,21 +59,29 @@ CREATE TABLE work_reports (
   created_at timestamptz(3) NOT NULL
 );
 
+-- The visit of for_request_id does not count, because a new time replaces it.
+CREATE FUNCTION is_technician_free(
+  for_technician_id uuid, period tstzrange, for_request_id uuid
+) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN EXISTS (SELECT FROM users WHERE id = for_technician_id AND deleted_at IS NULL)
+    AND NOT EXISTS (
+      SELECT FROM appointments
+      WHERE technician_id = for_technician_id AND tstzrange(start_at, end_at) && period
+        AND status = 'confirmed' AND request_id <> for_request_id
+    )
+    AND NOT EXISTS (
+      SELECT FROM time_off
+      WHERE technician_id = for_technician_id AND start_at < upper(period) AND end_at > lower(period)
+    );
+END
+$$;
+
 -- Availability is derived, so a freed time can be booked again with no bookkeeping.
 CREATE VIEW offered_slots AS
-SELECT slot.id, slot.request_id, slot.technician_id, slot.start_at, slot.end_at,
-  technician.display_name AS technician_name,
-  technician.deleted_at IS NOT NULL
-  OR EXISTS (
-    SELECT FROM appointments appointment
-    WHERE appointment.technician_id = slot.technician_id AND appointment.status = 'confirmed'
-      AND tstzrange(appointment.start_at, appointment.end_at) && tstzrange(slot.start_at, slot.end_at)
-  )
-  OR EXISTS (
-    SELECT FROM time_off
-    WHERE time_off.technician_id = slot.technician_id
-      AND time_off.start_at < slot.end_at AND time_off.end_at > slot.start_at
-  ) AS is_taken
-FROM slots slot
-JOIN users technician ON technician.id = slot.technician_id
-WHERE NOT slot.is_replaced;
+SELECT id, request_id, technician_id, start_at, end_at,
+  NOT is_technician_free(technician_id, tstzrange(start_at, end_at), request_id)
+    OR EXISTS (SELECT FROM appointments WHERE slot_id = slots.id AND status <> 'cancelled')
+    AS is_taken
+FROM slots
+WHERE NOT is_replaced;

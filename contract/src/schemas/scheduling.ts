@@ -122,13 +122,15 @@ export const agendaQuerySchema = z.object({
   dayCount: z.coerce.number<number>().int().min(1).max(31).default(7),
 })
 
+const visitStartSchema = z.union([z.literal("now"), firmTimeInputSchema])
+
 export const bookDirectlySchema = slotInputSchema.extend({
-  start: z.union([z.literal("now"), firmTimeInputSchema]),
+  start: visitStartSchema,
   clientId: clientIdSchema,
 })
 
 export const rescheduleSchema = z.object({
-  start: firmTimeInputSchema,
+  start: visitStartSchema,
   /** The appointment's `updatedAt` as last seen. */
   updatedAt: instantSchema,
   durationMin: durationMinSchema.optional(),

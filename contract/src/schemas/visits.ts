@@ -1,6 +1,11 @@
 import * as z from "zod"
 import { LIMITS } from "../limits"
-import { clientIdSchema, photoIdsSchema, reasonSchema } from "../values/common"
+import {
+  clientIdSchema,
+  idSchema,
+  photoIdsSchema,
+  reasonSchema,
+} from "../values/common"
 import { createTextSchema } from "../values/text"
 import { instantSchema } from "../values/time"
 import { photoSchema } from "./photos"
@@ -56,6 +61,10 @@ const visitUpdateBaseSchema = z.object({
   clientId: clientIdSchema,
   /** When the technician acted, for an update that was queued offline. Defaults to now. */
   occurredAt: instantSchema.optional(),
+  /** The visit as the technician saw it. `on_way` and `no_access` are refused once it differs. */
+  expectedVisit: z
+    .object({ start: instantSchema, technicianId: idSchema })
+    .optional(),
 })
 
 export const visitUpdateSchema = z.discriminatedUnion("action", [

@@ -1,0 +1,22 @@
+import type { Appointment } from "@fusewell/contract"
+import { formatFirmTime } from "../../firm/firmTime"
+import { formatPeriod, getDurationMin } from "../periods"
+import type { AppointmentRow } from "./queries"
+
+export function mapAppointment(
+  row: AppointmentRow,
+  timeZone: string
+): Appointment {
+  const { estimatedArrival, report, updatedAt } = row
+  return {
+    ...formatPeriod(row, timeZone),
+    durationMin: getDurationMin(row),
+    estimatedArrival:
+      estimatedArrival && formatFirmTime(estimatedArrival, timeZone),
+    report: report && {
+      ...report,
+      createdAt: new Date(report.createdAt).toISOString(),
+    },
+    updatedAt: new Date(updatedAt).toISOString(),
+  }
+}

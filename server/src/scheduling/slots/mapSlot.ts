@@ -1,0 +1,7 @@
+import type { Slot } from "@fusewell/contract"
+import { formatPeriod, getDurationMin } from "../periods"
+import type { SlotRow } from "./queries"
+
+export function mapSlot(row: SlotRow, timeZone: string): Slot {
+  return { ...formatPeriod(row, timeZone), durationMin: getDurationMin(row) }
+}
