@@ -1,7 +1,12 @@
+import { UiProviders } from "components/UiProviders/UiProviders"
+import { resolveLanguage } from "locales/language"
 import { useEffect, useState } from "react"
 import { AppRegistry } from "react-native"
 import { KeyboardProvider } from "react-native-keyboard-controller"
+import { SafeAreaProvider } from "react-native-safe-area-context"
+import { StartFailedScreen } from "screens/common/StartFailedScreen/StartFailedScreen"
 import type { Services } from "services/ports/Services"
+import { readDeviceInfo } from "../adapters/deviceInfo"
 import { name as appName } from "../app.json"
 import { App } from "../src/App"
 
@@ -28,6 +33,15 @@ function PhoneRoot({ serverUrl, createServices }: PhoneRootProps) {
     })
   }, [createServices, serverUrl, hasFailed])
 
+  if (hasFailed) {
+    return (
+      <SafeAreaProvider>
+        <UiProviders language={resolveLanguage(readDeviceInfo().localeTags)}>
+          <StartFailedScreen onRetry={() => setHasFailed(false)} />
+        </UiProviders>
+      </SafeAreaProvider>
+    )
+  }
   if (!services) return null
 
   return (

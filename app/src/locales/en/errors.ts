@@ -43,6 +43,11 @@ const messagesByCode: Record<ErrorCode | "network_error", string> = {
 
 export const errors = {
   ...messagesByCode,
+  startFailed: {
+    title: "Fusewell couldn't start",
+    message:
+      "Try again. If it keeps happening, free up some space and restart your phone.",
+  },
   validation: {
     required: "Fill in this field.",
     tooShort: "Use at least {{minimum}} characters.",

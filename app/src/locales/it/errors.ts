@@ -43,6 +43,11 @@ export const errors: Translation<"errors"> = {
     "Non siamo riusciti a inviare il codice. Riprova tra poco o chiamaci.",
   service_unavailable:
     "Il servizio non è disponibile al momento. Riprova tra poco.",
+  startFailed: {
+    title: "Fusewell non riesce ad avviarsi",
+    message:
+      "Riprova. Se succede ancora, libera un po' di spazio e riavvia il telefono.",
+  },
   validation: {
     required: "Compila questo campo.",
     tooShort: "Usa almeno {{minimum}} caratteri.",
