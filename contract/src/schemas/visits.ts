@@ -41,6 +41,13 @@ export const signatureSchema = z
   })
 export type Signature = z.infer<typeof signatureSchema>
 
+/** Returns SVG path data. Each stroke ends with an empty segment, so that a single point draws a dot. */
+export function formatSignaturePath(signature: Signature): string {
+  return signature
+    .map((stroke) => `M${stroke.map(([x, y]) => `${x} ${y}`).join("L")}h0`)
+    .join("")
+}
+
 export const workReportSchema = z.object({
   workDone: z.string(),
   parts: z.string(),

@@ -1,14 +1,9 @@
-import { tradeSchema, type Firm, type WorkingPeriod } from "@fusewell/contract"
+import type { Firm } from "@fusewell/contract"
 import type { Database } from "../db/database"
 import { ApiError } from "../http/ApiError"
+import { DEFAULT_DUTIES } from "../staff/defaultDuties"
 import { getCountryDefaults } from "./countryDefaults"
 import { insertFirm, insertOwner } from "./queries"
-
-const OWNER_WEEKLY_HOURS: WorkingPeriod[] = [1, 2, 3, 4, 5].map((weekday) => ({
-  weekday,
-  start: "08:00",
-  end: "18:00",
-}))
 
 export interface NewFirm extends Pick<
   Firm,
@@ -40,8 +35,7 @@ export function createFirm(
       {
         phone: ownerPhone,
         fullName: ownerName,
-        trades: tradeSchema.options,
-        weeklyHours: OWNER_WEEKLY_HOURS,
+        ...DEFAULT_DUTIES,
       },
       now
     )

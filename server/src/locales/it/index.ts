@@ -1,5 +1,6 @@
 import { auth } from "./auth"
 import { documents } from "./documents"
 import { notices } from "./notices"
+import { workReport } from "./workReport"
 
-export const it = { auth, documents, notices }
+export const it = { auth, documents, notices, workReport }

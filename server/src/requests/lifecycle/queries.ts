@@ -27,6 +27,8 @@ export interface NewRequestEvent {
   details?: RequestEventDetails
   /** Makes the action idempotent: see `selectEventByClientId`. */
   clientId?: string
+  /** When the actor acted, for an action that was queued offline. */
+  occurredAt?: Date
 }
 
 export function selectRequestForUpdate(
@@ -78,7 +80,7 @@ export async function insertRequestEvent(
       event.kind,
       event.reason ?? "",
       event.details ?? {},
-      createdAt,
+      event.occurredAt ?? createdAt,
     ]
   )
 }

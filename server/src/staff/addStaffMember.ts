@@ -1,0 +1,41 @@
+import type { ParsedRouteInput, StaffMember } from "@fusewell/contract"
+import { endUserSessions } from "../auth/sessions/endSessions"
+import type { UserContext } from "../context"
+import { ApiError } from "../http/ApiError"
+import { DEFAULT_DUTIES } from "./defaultDuties"
+import { publishStaffChange } from "./publishStaffChange"
+import {
+  grantStaffRole,
+  hasRequests,
+  updateStaffFields,
+  upsertAccount,
+} from "./queries"
+import { getStaffMember } from "./readStaff"
+
+/** A customer account without requests becomes the staff account: new colleagues often sign in too early. */
+export function addStaffMember(
+  context: UserContext,
+  { body }: ParsedRouteInput<"addStaffMember">
+): Promise<StaffMember> {
+  const { db, actor, now } = context
+  const { phone, clientId, ...fields } = body
+
+  return db.runTransaction(async (tx) => {
+    const account = await upsertAccount(tx, phone, actor.language, now)
+    if (account.staffClientId === clientId)
+      return getStaffMember(context, tx, account.id)
+    if (account.role === "staff")
+      throw new ApiError("phone_in_use", "phone belongs to a staff member")
+    if (await hasRequests(tx, account.id))
+      throw new ApiError(
+        "phone_in_use",
+        "phone belongs to a customer who has requests"
+      )
+
+    await grantStaffRole(tx, account.id, clientId)
+    await updateStaffFields(tx, account.id, { ...DEFAULT_DUTIES, ...fields })
+    await endUserSessions(tx, account.id, "session_revoked")
+    publishStaffChange(tx)
+    return getStaffMember(context, tx, account.id)
+  })
+}
