@@ -18,13 +18,16 @@ export function renderPhone(root: Root, { phoneId, isFramed }: PhoneOptions) {
   const device = openDevice(phoneId)
   const network = createNetwork(device)
   const systemUi = createSystemUi()
+  const services = createServices(device, network, systemUi)
 
   document.documentElement.toggleAttribute("data-framed", isFramed)
-  window.simulator = { device, systemUi, setAppState }
+  window.simulator = { device, services, systemUi, setAppState }
+  // A phone bundles its fonts, so none may be left to load once the browser is offline.
+  for (const font of document.fonts) void font.load()
 
   root.render(
     <DrawnKeyboardProvider device={device}>
-      <App services={createServices(device, network, systemUi)} />
+      <App services={services} />
       <SystemOverlay
         device={device}
         network={network}

@@ -1,3 +1,4 @@
+import type { Services } from "services/ports/Services"
 import type { Device } from "./device/device"
 import type { setAppState } from "./system/appState"
 import type { SystemUi } from "./system/systemUi"
@@ -7,6 +8,7 @@ declare global {
     /** A running phone's controls, for the panel and for browser tests. */
     simulator?: {
       device: Device
+      services: Services
       systemUi: SystemUi
       setAppState: typeof setAppState
     }

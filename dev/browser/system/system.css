@@ -29,6 +29,7 @@
 .system-ui {
   position: relative;
   z-index: 100000;
+  text-size-adjust: 100%;
   color: var(--dev-text);
   font:
     15px/1.3 system-ui,

@@ -1,0 +1,19 @@
+import { defineConfig } from "@playwright/test"
+import { findChromium } from "./support/chromium"
+
+export default defineConfig({
+  testDir: ".",
+  globalSetup: "./support/buildApp.js",
+  fullyParallel: true,
+  // Each worker runs a browser and a server, which keep several cores busy.
+  workers: "25%",
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: "list",
+  use: {
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
+  },
+})

@@ -1,0 +1,23 @@
+import { existsSync } from "node:fs"
+import path from "node:path"
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"]
+const MACOS_EXECUTABLES = [
+  "/Applications/Chromium.app/Contents/MacOS/Chromium",
+  "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
+]
+
+export function findChromium() {
+  const candidates = process.env.PATH.split(path.delimiter)
+    .flatMap((directory) =>
+      EXECUTABLE_NAMES.map((name) => path.join(directory, name))
+    )
+    .concat(MACOS_EXECUTABLES)
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? candidates.find(existsSync)
+  if (!executablePath)
+    throw new Error(
+      "Chromium is not on PATH. Install it, or set CHROMIUM_PATH."
+    )
+  return executablePath
+}
