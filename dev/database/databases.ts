@@ -38,6 +38,13 @@ async function queryBaseDatabase(text: string, values?: unknown[]) {
   }
 }
 
+export async function canCreateDatabases(): Promise<boolean> {
+  const { rows } = await queryBaseDatabase(
+    "SELECT FROM pg_roles WHERE rolname = current_user AND (rolcreatedb OR rolsuper)"
+  )
+  return rows.length > 0
+}
+
 export async function hasDatabase(databaseName: string): Promise<boolean> {
   const { rows } = await queryBaseDatabase(
     "SELECT FROM pg_database WHERE datname = $1",
