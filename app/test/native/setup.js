@@ -1,4 +1,5 @@
-import { resetPhone } from "./fakes/phone"
+import axios from "axios"
+import { phone, resetPhone } from "./fakes/phone"
 
 jest.mock("@dr.pogodin/react-native-fs", () => require("./fakes/fileSystem"))
 jest.mock("@react-native-community/image-editor", () =>
@@ -31,5 +32,7 @@ jest.mock(
 
 // Node's FormData would turn a {uri, name, type} part into "[object Object]".
 global.FormData = require("react-native/Libraries/Network/FormData").default
+
+axios.defaults.adapter = (request) => phone.serveRequest(request)
 
 beforeEach(resetPhone)

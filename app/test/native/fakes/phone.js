@@ -1,3 +1,4 @@
+import { AxiosError } from "axios"
 import { Platform } from "react-native"
 
 export const isIos = Platform.OS === "ios"
@@ -50,6 +51,10 @@ export function resetPhone() {
     position: { latitude: 45.4642, longitude: 9.19 },
     locationErrorCode: null,
 
+    /** An axios adapter. No test reaches a real network. */
+    serveRequest: async (request) => {
+      throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, request)
+    },
     network: { isConnected: true, isInternetReachable: null },
     networkListeners: new Set(),
     reachabilityUrl: "https://clients3.google.com/generate_204",
