@@ -10,6 +10,7 @@ import { quotes } from "./quotes"
 import { reminders } from "./reminders"
 import { requests } from "./requests"
 import { signIn } from "./signIn"
+import { sync } from "./sync"
 import { team } from "./team"
 
 export const en = {
@@ -25,5 +26,6 @@ export const en = {
   reminders,
   requests,
   signIn,
+  sync,
   team,
 }

@@ -1,8 +1,6 @@
 import type { Appointment, RouteInput, Slot } from "@fusewell/contract"
-import { formatISO } from "date-fns/formatISO"
-import { parseISO } from "date-fns/parseISO"
-import { startOfISOWeek } from "date-fns/startOfISOWeek"
 import type { AppThunk } from "store/types"
+import { getWeekStart } from "utils/wallTime"
 import { api } from "./api"
 import { defineList, defineMutation, defineQuery } from "./defineEndpoint"
 import { createRowUpdate, replaceItem } from "./paging"
@@ -11,8 +9,7 @@ import { getRequestTags, type Tag } from "./tags"
 
 /** The agenda's arguments for the week, from Monday, that holds `date`. The prefetched entry has the same ones. */
 export function getWeekAgendaArgs(date: string): RouteInput<"getAgenda"> {
-  const monday = startOfISOWeek(parseISO(date))
-  return { query: { from: formatISO(monday, { representation: "date" }) } }
+  return { query: { from: getWeekStart(date) } }
 }
 
 function getScheduleTags(): Tag[] {

@@ -12,10 +12,8 @@ import type {
   SyncTrigger,
 } from "services/engine/types"
 import type { PhotoCache } from "services/photos/createPhotoCache"
+import { addDays, getWallDate, toWallTime } from "utils/wallTime"
 import { prefetchThread, type QuerySubscription } from "./prefetch"
-
-const MINUTE_MS = 60_000
-const DAY_MS = 24 * 60 * MINUTE_MS
 
 /**
  * Subscribes to what must open offline even if no screen has shown it. A
@@ -74,10 +72,8 @@ export function createPrefetcher(
     const { user, firm } = store.getState().session
     if (user?.role !== "staff" || trigger === "network") return
 
-    const firmNowMs = Date.now() + (firm?.utcOffsetMin ?? 0) * MINUTE_MS
-    const dates = [firmNowMs, firmNowMs + DAY_MS].map((timeMs) =>
-      new Date(timeMs).toISOString().slice(0, "yyyy-MM-dd".length)
-    )
+    const today = getWallDate(toWallTime(Date.now(), firm?.utcOffsetMin ?? 0))
+    const dates = [today, addDays(today, 1)]
     const visits = (await Promise.all(dates.map(fetchVisits))).flat()
     if (store.getState().session.user?.id !== user.id) return
 
