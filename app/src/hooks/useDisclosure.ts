@@ -1,11 +1,18 @@
 import { useMemo, useState } from "react"
 
-/** The open state of a sheet or dialog. */
+/** The open state of a sheet or dialog. As its `key`, `openCount` resets it on each opening. */
 export function useDisclosure() {
-  const [isOpen, setIsOpen] = useState(false)
+  const [state, setState] = useState({ isOpen: false, openCount: 0 })
   const actions = useMemo(
-    () => ({ open: () => setIsOpen(true), close: () => setIsOpen(false) }),
+    () => ({
+      open: () =>
+        setState(({ openCount }) => ({
+          isOpen: true,
+          openCount: openCount + 1,
+        })),
+      close: () => setState(({ openCount }) => ({ isOpen: false, openCount })),
+    }),
     []
   )
-  return { isOpen, ...actions }
+  return { ...state, ...actions }
 }

@@ -18,6 +18,7 @@ import { RequestDetailScreen } from "screens/customer/RequestDetailScreen/Reques
 import { CodeEntryScreen } from "screens/signIn/CodeEntryScreen/CodeEntryScreen"
 import { PhoneSignInScreen } from "screens/signIn/PhoneSignInScreen/PhoneSignInScreen"
 import { ProfileSetupScreen } from "screens/signIn/ProfileSetupScreen/ProfileSetupScreen"
+import { SignInLockProvider } from "screens/signIn/SignInLock/SignInLockProvider"
 import { FinishVisitScreen } from "screens/staff/FinishVisitScreen/FinishVisitScreen"
 import { FirmDetailsScreen } from "screens/staff/FirmDetailsScreen/FirmDetailsScreen"
 import { PhonedInRequestScreen } from "screens/staff/PhonedInRequestScreen/PhonedInRequestScreen"
@@ -110,9 +111,13 @@ export function RootNavigator() {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Group navigationKey={user?.role}>{getScreens(user)}</Stack.Group>
-      </Stack.Navigator>
+      <SignInLockProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Group navigationKey={user?.role}>
+            {getScreens(user)}
+          </Stack.Group>
+        </Stack.Navigator>
+      </SignInLockProvider>
     </NavigationContainer>
   )
 }

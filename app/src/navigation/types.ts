@@ -1,4 +1,4 @@
-import type { Area } from "@fusewell/contract"
+import type { Area, RouteInput } from "@fusewell/contract"
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type {
   NativeStackNavigationProp,
@@ -14,9 +14,14 @@ export type TabParamList = {
   Profile: undefined
 }
 
+export type CodeChannel = NonNullable<
+  RouteInput<"requestCode">["body"]["channel"]
+>
+
 type SignInParamList = {
   PhoneSignIn: undefined
-  CodeEntry: { phone: string; resendAfter: number }
+  /** Without `channel`, the user already has a code. */
+  CodeEntry: { phone: string; channel?: CodeChannel; resendAfter: number }
   ProfileSetup: undefined
 }
 

@@ -31,6 +31,8 @@ const SIZES = {
 export interface ButtonAction {
   label: string
   onPress: () => void
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean
 }
 
 interface ButtonProps extends ButtonAction {
@@ -38,8 +40,6 @@ interface ButtonProps extends ButtonAction {
   size?: keyof typeof SIZES
   icon?: LucideIcon
   badgeCount?: number
-  /** Shows a spinner and ignores presses. */
-  isBusy?: boolean
   disabled?: boolean
   className?: string
   "aria-label"?: string

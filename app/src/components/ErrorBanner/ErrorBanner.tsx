@@ -1,10 +1,22 @@
 import { Banner } from "components/Banner/Banner"
 import { useErrorMessage } from "hooks/useErrorMessage"
+import { useTranslation } from "react-i18next"
+
+interface ErrorBannerProps {
+  error: unknown
+  onRetry?: () => void
+}
 
 /** Explains a failed call, and renders nothing while `error` is empty. */
-export function ErrorBanner({ error }: { error: unknown }) {
+export function ErrorBanner({ error, onRetry }: ErrorBannerProps) {
+  const { t } = useTranslation()
   const getErrorMessage = useErrorMessage()
-  return error ? (
-    <Banner tone="accent" message={getErrorMessage(error)} />
-  ) : null
+  if (!error) return null
+  return (
+    <Banner
+      tone="accent"
+      message={getErrorMessage(error)}
+      action={onRetry && { label: t("actions.retry"), onPress: onRetry }}
+    />
+  )
 }

@@ -10,8 +10,8 @@ import {
 } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-/** Space kept below the caret, enough for the field's error message. */
-const CARET_MARGIN = 48
+/** Enough for a field's error message. */
+const DEFAULT_CARET_MARGIN = 48
 
 interface FormScreenProps {
   header?: ReactNode
@@ -19,6 +19,8 @@ interface FormScreenProps {
   footer?: ReactNode
   /** Replaces the default gutter and gap. */
   contentClassName?: string
+  /** Space kept visible below the caret while the keyboard is open. */
+  caretMargin?: number
   scrollRef?: Ref<KeyboardAwareScrollViewRef>
   children: ReactNode
 }
@@ -27,6 +29,7 @@ export function FormScreen({
   header,
   footer,
   contentClassName = "gap-5 p-4",
+  caretMargin = DEFAULT_CARET_MARGIN,
   scrollRef,
   children,
 }: FormScreenProps) {
@@ -37,7 +40,7 @@ export function FormScreen({
       {header}
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={(footer ? footerHeight - bottom : 0) + CARET_MARGIN}
+        bottomOffset={(footer ? footerHeight - bottom : 0) + caretMargin}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
         contentContainerStyle={{

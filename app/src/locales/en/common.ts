@@ -89,7 +89,8 @@ export const common = {
     keepEditing: "Keep editing",
   },
   errorState: { offline: "No connection", failed: "We couldn't load this" },
-  needsConnection: "You're offline. Connect to continue.",
+  cannotCall: "This device can't make calls",
+  cannotOpenMaps: "This device has no maps app",
   address: {
     label: "Address name",
     labelPlaceholder: "Home, office, workshop…",

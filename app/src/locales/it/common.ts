@@ -94,7 +94,8 @@ export const common: Translation<"common"> = {
     offline: "Nessuna connessione",
     failed: "Caricamento non riuscito",
   },
-  needsConnection: "Sei offline. Connettiti per continuare.",
+  cannotCall: "Questo dispositivo non può telefonare",
+  cannotOpenMaps: "Questo dispositivo non ha un'app di mappe",
   address: {
     label: "Nome dell'indirizzo",
     labelPlaceholder: "Casa, ufficio, officina…",

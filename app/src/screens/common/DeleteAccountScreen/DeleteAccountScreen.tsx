@@ -1,5 +1,70 @@
-import { Screen } from "components/Screen/Screen"
+import { FormScreen } from "components/FormScreen/FormScreen"
+import { Header } from "components/Header/Header"
+import { IconNote } from "components/IconNote/IconNote"
+import { Section } from "components/Section/Section"
+import { SubmitButton } from "components/SubmitButton/SubmitButton"
+import { Text } from "components/Text/Text"
+import { TextField } from "components/TextField/TextField"
+import { useAsyncAction } from "hooks/useAsyncAction"
+import { useCurrentUser } from "hooks/useCurrentUser"
+import { useSession } from "hooks/useSession"
+import Archive from "lucide-react-native/icons/archive"
+import X from "lucide-react-native/icons/x"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+
+/** The same in every language. */
+const CONFIRMATION_WORD = "DELETE"
+
+const REMOVED_DATA_BY_ROLE = {
+  customer: ["identity", "content", "requests", "device"],
+  staff: ["staffIdentity", "access", "device"],
+} as const
 
 export function DeleteAccountScreen() {
-  return <Screen />
+  const { t } = useTranslation("profile")
+  const { role } = useCurrentUser()
+  const deletion = useAsyncAction(useSession().deleteAccount)
+  const [confirmation, setConfirmation] = useState("")
+  const isConfirmed = confirmation.trim().toUpperCase() === CONFIRMATION_WORD
+
+  return (
+    <FormScreen
+      header={<Header title={t("deletion.title")} />}
+      contentClassName="gap-6 p-6"
+      footer={
+        <SubmitButton
+          label={t("deletion.confirm")}
+          offlineMessage={t("deletion.offline")}
+          action={deletion}
+          disabled={!isConfirmed}
+        />
+      }
+    >
+      <Text role="heading" variant="hero">
+        {t("deletion.heading")}
+      </Text>
+      <Section label={t("deletion.removedTitle")} className="gap-2.5">
+        {REMOVED_DATA_BY_ROLE[role].map((kind) => (
+          <IconNote key={kind} icon={X} text={t(`deletion.removed.${kind}`)} />
+        ))}
+      </Section>
+      <Section label={t("deletion.keptTitle")} className="gap-2.5">
+        <IconNote
+          icon={Archive}
+          iconTone="secondary"
+          text={t(`deletion.kept.${role}`)}
+        />
+      </Section>
+      <TextField
+        label={t("deletion.confirmLabel", { word: CONFIRMATION_WORD })}
+        value={confirmation}
+        onChangeText={setConfirmation}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        className="pt-2"
+      />
+    </FormScreen>
+  )
 }

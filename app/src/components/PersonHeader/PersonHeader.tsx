@@ -1,0 +1,31 @@
+import { formatPhone } from "@fusewell/contract"
+import { Avatar } from "components/Avatar/Avatar"
+import { Text } from "components/Text/Text"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { MAX_CHROME_FONT_SCALE } from "theme/typography"
+
+interface PersonHeaderProps {
+  person: { fullName: string; phone: string }
+  action?: ReactNode
+}
+
+export function PersonHeader({ person, action }: PersonHeaderProps) {
+  return (
+    <View className="flex-row items-center">
+      <Avatar name={person.fullName} size="large" />
+      <View className="flex-1 pl-3.5">
+        <Text
+          role="heading"
+          variant="hero"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        >
+          {person.fullName}
+        </Text>
+        <Text tone="secondary">{formatPhone(person.phone)}</Text>
+      </View>
+      {action}
+    </View>
+  )
+}
