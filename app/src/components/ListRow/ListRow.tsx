@@ -1,9 +1,12 @@
+import { clsx } from "clsx"
+import { CountBadge } from "components/CountBadge/CountBadge"
 import { Icon } from "components/Icon/Icon"
 import { StatusLine, type Status } from "components/StatusLine/StatusLine"
 import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 interface ListRowProps {
@@ -12,6 +15,10 @@ interface ListRowProps {
   detail: string
   status?: Status
   onPress: () => void
+  /** Shown beside the title, in place of the chevron. */
+  age?: string
+  unreadCount?: number
+  isHighlighted?: boolean
 }
 
 export function ListRow({
@@ -20,23 +27,56 @@ export function ListRow({
   detail,
   status,
   onPress,
+  age,
+  unreadCount = 0,
+  isHighlighted = false,
 }: ListRowProps) {
+  const { t } = useTranslation("requests")
+  const unreadLabel = unreadCount > 0 && t("unread", { count: unreadCount })
   return (
     <Touchable
-      onPress={onPress}
-      className="mx-4 flex-row items-center gap-3 border-b border-hairline py-3.5"
+      aria-label={[title, detail, status?.text, age, unreadLabel]
+        .filter(Boolean)
+        .join(", ")}
+      onPress={() => onPress()}
+      className={clsx(
+        "px-4",
+        isHighlighted ? "bg-accent-tint" : "bg-accent-tint/0"
+      )}
     >
-      {leading}
-      <View className="flex-1 gap-px">
-        <Text variant="title" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="detail" tone="secondary">
-          {detail}
-        </Text>
-        {status && <StatusLine {...status} />}
+      <View className="flex-row items-center gap-3 border-b border-hairline py-3">
+        {leading}
+        <View className="flex-1 gap-px">
+          <View className="flex-row items-baseline gap-2">
+            <Text variant="title" numberOfLines={2} className="flex-1">
+              {title}
+            </Text>
+            {age ? (
+              <Text
+                variant="detail"
+                tone={isHighlighted ? "accent" : "secondary"}
+              >
+                {age}
+              </Text>
+            ) : null}
+          </View>
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1 gap-px">
+              <Text variant="detail" tone="secondary">
+                {detail}
+              </Text>
+              {status && <StatusLine {...status} />}
+            </View>
+            {age ? <CountBadge count={unreadCount} /> : null}
+          </View>
+        </View>
+        {age ? null : (
+          <View className="flex-row items-center gap-1">
+            <CountBadge count={unreadCount} />
+            <Icon icon={ChevronRight} tone="accent" size={18} />
+          </View>
+        )}
       </View>
-      <Icon icon={ChevronRight} tone="accent" size={18} />
     </Touchable>
   )
 }

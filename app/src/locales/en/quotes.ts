@@ -1,1 +1,44 @@
-export const quotes = {}
+export const quotes = {
+  title: "Quote",
+  extraWorkTitle: "Quote for extra work",
+  extraWorkHint: "This is on top of what was already agreed.",
+  validUntil: "Valid until {{date}}",
+  includesVat: "includes {{amount}} VAT",
+  vat: "VAT {{rate}}",
+  showAllLines: "Show all {{total}} lines",
+  showDetails: "Show details",
+  showEarlier_one: "Show 1 earlier quote",
+  showEarlier_other: "Show {{count}} earlier quotes",
+  agreedTotal: "Agreed in total",
+  pdf: "PDF",
+  sharePdf: "Save or share as PDF",
+  fileName: "Quote-{{reference}}.pdf",
+  state: {
+    expired: "Expired on {{date}}",
+    accepted: "Accepted",
+    acceptedByPhone: "Accepted by phone",
+    declined: "Declined",
+    replaced: "Replaced by a newer quote",
+    voided: "No longer valid",
+  },
+  accept: "Accept",
+  askForChanges: "Ask for changes",
+  askForRenewal: "Ask for a new quote",
+  changesMessage: "About the {{amount}} quote, I'd like to change: ",
+  renewalMessage:
+    "The {{amount}} quote has expired. Could you send me a new one?",
+  needsConnection: "You're offline. Connect to accept or decline.",
+  decline: {
+    action: "Decline",
+    title: "Decline this quote?",
+    closesRequest:
+      "This closes the request. If you'd like a different quote, ask for changes instead.",
+    keepsRequest: "Only this quote is declined. Your request stays open.",
+    confirm: "Decline quote",
+    reasons: {
+      price: "Too expensive",
+      elsewhere: "Chose another offer",
+      postponed: "Not for now",
+    },
+  },
+}
