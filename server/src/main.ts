@@ -3,6 +3,7 @@ import { createServer } from "./createServer"
 import { createLogger } from "./logger"
 import { createSenders } from "./senders/createSenders"
 import { loadSettings } from "./settings/loadSettings"
+import { systemClock } from "./systemClock"
 
 /** The listeners stay, because npm forwards a signal that its process group has also received. */
 function waitForStopSignal(): Promise<NodeJS.Signals> {
@@ -28,7 +29,7 @@ async function runServer(): Promise<void> {
       ...settings,
       ...createSenders(senders),
       logger,
-      clock: { now: () => new Date() },
+      clock: systemClock,
     })
   )
   const stopSignal = waitForStopSignal()

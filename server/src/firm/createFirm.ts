@@ -3,7 +3,8 @@ import type { Database } from "../db/database"
 import { ApiError } from "../http/ApiError"
 import { DEFAULT_DUTIES } from "../staff/defaultDuties"
 import { getCountryDefaults } from "./countryDefaults"
-import { insertFirm, insertOwner } from "./queries"
+import { insertFirm } from "./queries"
+import { setOwner } from "./setOwner"
 
 export interface NewFirm extends Pick<
   Firm,
@@ -30,14 +31,6 @@ export function createFirm(
     if (!isCreated)
       throw new ApiError("invalid_status", "This database already holds a firm")
 
-    await insertOwner(
-      tx,
-      {
-        phone: ownerPhone,
-        fullName: ownerName,
-        ...DEFAULT_DUTIES,
-      },
-      now
-    )
+    await setOwner(tx, ownerPhone, ownerName, now)
   })
 }

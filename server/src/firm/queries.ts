@@ -1,9 +1,4 @@
-import {
-  foldSearchText,
-  type Firm,
-  type ParsedRouteInput,
-  type StaffMember,
-} from "@fusewell/contract"
+import type { Firm, ParsedRouteInput } from "@fusewell/contract"
 import type { Queryable } from "../db/database"
 
 export type FirmRecord = Omit<Firm, "utcOffsetMin">
@@ -59,26 +54,6 @@ export function updateFirmRow(
       changes.emergencyPhone,
       changes.publicEmergencyNumber,
       changes.vatBasisPoints,
-    ]
-  )
-}
-
-export async function insertOwner(
-  db: Queryable,
-  owner: Pick<StaffMember, "phone" | "fullName" | "trades" | "weeklyHours">,
-  createdAt: Date
-): Promise<void> {
-  await db.query(
-    `INSERT INTO users
-       (phone, full_name, search_name, trades, weekly_hours, created_at, role, is_owner, is_new)
-     VALUES ($1, $2, $3, $4, $5, $6, 'staff', true, false)`,
-    [
-      owner.phone,
-      owner.fullName,
-      foldSearchText(owner.fullName),
-      owner.trades,
-      JSON.stringify(owner.weeklyHours),
-      createdAt,
     ]
   )
 }

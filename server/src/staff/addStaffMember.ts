@@ -1,6 +1,7 @@
 import type { ParsedRouteInput, StaffMember } from "@fusewell/contract"
 import { endUserSessions } from "../auth/sessions/endSessions"
 import type { UserContext } from "../context"
+import type { Transaction } from "../db/database"
 import { ApiError } from "../http/ApiError"
 import { DEFAULT_DUTIES } from "./defaultDuties"
 import { publishStaffChange } from "./publishStaffChange"
@@ -11,6 +12,23 @@ import {
   upsertAccount,
 } from "./queries"
 import { getStaffMember } from "./readStaff"
+
+/** Gives a customer account the staff role and the default duties, and signs it out. */
+export async function promoteToStaff(
+  tx: Transaction,
+  userId: string,
+  clientId?: string
+): Promise<void> {
+  if (await hasRequests(tx, userId))
+    throw new ApiError(
+      "phone_in_use",
+      "phone belongs to a customer who has requests"
+    )
+
+  await grantStaffRole(tx, userId, clientId)
+  await updateStaffFields(tx, userId, DEFAULT_DUTIES)
+  await endUserSessions(tx, userId, "session_revoked")
+}
 
 /** A customer account without requests becomes the staff account: new colleagues often sign in too early. */
 export function addStaffMember(
@@ -26,15 +44,9 @@ export function addStaffMember(
       return getStaffMember(context, tx, account.id)
     if (account.role === "staff")
       throw new ApiError("phone_in_use", "phone belongs to a staff member")
-    if (await hasRequests(tx, account.id))
-      throw new ApiError(
-        "phone_in_use",
-        "phone belongs to a customer who has requests"
-      )
 
-    await grantStaffRole(tx, account.id, clientId)
-    await updateStaffFields(tx, account.id, { ...DEFAULT_DUTIES, ...fields })
-    await endUserSessions(tx, account.id, "session_revoked")
+    await promoteToStaff(tx, account.id, clientId)
+    await updateStaffFields(tx, account.id, fields)
     publishStaffChange(tx)
     return getStaffMember(context, tx, account.id)
   })

@@ -1,5 +1,6 @@
 import type { ParsedRouteInput, User } from "@fusewell/contract"
 import type { UserContext } from "../../context"
+import { publishStaffChange } from "../../staff/publishStaffChange"
 import { publishAccountChange } from "../publishAccountChange"
 import { updateUser } from "./queries"
 import { lockProfile } from "./readProfile"
@@ -21,13 +22,8 @@ export function updateProfile(
     await updateUser(tx, user)
 
     publishAccountChange(tx, user.id)
-    if (user.role === "staff" && user.fullName !== previous.fullName) {
-      tx.publish({
-        kind: "frame",
-        audience: { kind: "staff" },
-        frame: { type: "staff:changed" },
-      })
-    }
+    if (user.role === "staff" && user.fullName !== previous.fullName)
+      publishStaffChange(tx)
     return user
   })
 }
