@@ -6,7 +6,7 @@ export type AmountParseResult =
 
 const CURRENCY_AFFIX =
   /^(?:[€$£]|euro?|usd|gbp|chf)|(?:[€$£]|euros?|eur|usd|gbp|chf)$/gi
-const SPACING = /[\s'’]/g
+const GROUP_SPACING = /[\s'’](?=\d{3}(?!\d))/g
 const AMBIGUOUS_AMOUNT = /^([1-9]\d{0,2})[.,](\d{3})$/
 const AMOUNT_FORMATS = [
   /^(\d{0,12})(?:[.,](\d{0,2}))?$/,
@@ -24,7 +24,11 @@ function scaleDigits(
 
 /** Parses a non-negative amount typed with either decimal convention. */
 export function parseAmount(input: string): AmountParseResult {
-  const text = input.replace(SPACING, "").replace(CURRENCY_AFFIX, "")
+  const text = input
+    .trim()
+    .replace(CURRENCY_AFFIX, "")
+    .trim()
+    .replace(GROUP_SPACING, "")
   if (!/\d/.test(text)) return { kind: "invalid" }
 
   if (AMBIGUOUS_AMOUNT.test(text)) {
