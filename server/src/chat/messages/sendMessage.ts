@@ -11,6 +11,21 @@ import {
 
 type MessageInput = ClientFrameOf<"message:send">
 
+function createPhotoError() {
+  return new ApiError(
+    "photo_not_found",
+    "photoId is not an unattached photo of the sender"
+  )
+}
+
+function handleInsertError(error: unknown): undefined {
+  // Another socket of the sender stored the same clientId concurrently.
+  if (isConstraintViolation(error, "messages_client_id")) return undefined
+  throw isConstraintViolation(error, "messages_photo_id_fkey")
+    ? createPhotoError()
+    : error
+}
+
 function storeMessage({ db, actor, now }: UserContext, input: MessageInput) {
   const { photoId, threadId } = input
   if (!photoId) return insertMessage(db, actor, input, now)
@@ -24,12 +39,7 @@ function storeMessage({ db, actor, now }: UserContext, input: MessageInput) {
       threadId,
       customerId: inserted.customerId,
     }
-    if (!(await attachMessagePhoto(tx, photo))) {
-      throw new ApiError(
-        "photo_not_found",
-        "photoId is not an unattached photo of the sender"
-      )
-    }
+    if (!(await attachMessagePhoto(tx, photo))) throw createPhotoError()
     return inserted
   })
 }
@@ -41,17 +51,11 @@ export async function sendMessage(
   senderConnectionId: string
 ): Promise<MessageReceipt> {
   const { db, bus, actor } = context
-  const inserted = await storeMessage(context, input).catch(
-    (error: unknown) => {
-      // Another socket of the sender stored the same clientId concurrently.
-      if (!isConstraintViolation(error, "messages_client_id")) throw error
-    }
-  )
-  if (!inserted)
-    return requireRecord(
-      await selectReceipt(db, actor.id, input.clientId),
-      "Thread"
-    )
+  const inserted = await storeMessage(context, input).catch(handleInsertError)
+  if (!inserted) {
+    const receipt = await selectReceipt(db, actor.id, input.clientId)
+    return requireRecord(receipt, "Thread")
+  }
 
   const message: Message = {
     id: inserted.id,
