@@ -1,6 +1,7 @@
 import { buffer as readBuffer } from "node:stream/consumers"
 import { formatPhone } from "@fusewell/contract"
 import type { UserContext } from "../context"
+import { getTranslator } from "../locales/i18n"
 import { PdfWriter } from "./PdfWriter"
 import { COLORS, PAGE, TEXT_STYLES } from "./style"
 
@@ -17,12 +18,13 @@ export interface DocumentHeading {
 
 function addLetterhead(
   writer: PdfWriter,
-  { firm }: UserContext,
+  { actor, firm }: UserContext,
   heading: DocumentHeading
 ) {
+  const t = getTranslator(actor.language, "documents")
   const firmDetails = [
     firm.address,
-    firm.taxNumber,
+    firm.taxNumber && `${t("taxNumber")} ${firm.taxNumber}`,
     formatPhone(firm.supportPhone),
   ]
   writer.addRow([

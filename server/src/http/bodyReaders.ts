@@ -33,9 +33,8 @@ export function createJsonReader(maxBytes: number): BodyReader {
 }
 
 export function createMultipartReader(): BodyReader {
-  // The parser reports a file that reaches `fileSize` as truncated, hence the extra byte.
   const limits = {
-    fileSize: LIMITS.maxPhotoBytes + 1,
+    fileSize: LIMITS.maxPhotoBytes,
     files: 1,
     fields: 10,
     fieldSize: 200,

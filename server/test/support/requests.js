@@ -61,3 +61,13 @@ export async function uploadPhoto(user, body = {}, content) {
   const file = new Blob([content ?? (await createImage().jpeg().toBuffer())])
   return user.call("uploadPhoto", { body, file })
 }
+
+export function createQuoteLine(description, unitPriceCents, fields = {}) {
+  return {
+    description,
+    unitPriceCents,
+    quantityThousandths: 1000,
+    vatBasisPoints: 2200,
+    ...fields,
+  }
+}

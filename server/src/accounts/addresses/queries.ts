@@ -1,10 +1,18 @@
-import type { Address, ParsedRouteInput } from "@fusewell/contract"
+import {
+  foldSearchText,
+  type Address,
+  type ParsedRouteInput,
+} from "@fusewell/contract"
 import type { Queryable, Transaction } from "../../db/database"
 
 export type NewAddress = ParsedRouteInput<"createAddress">["body"]
 
 const ADDRESS_COLUMNS = `id, user_id AS "userId", label, line, city,
   access_notes AS "accessNotes", lat, lng, is_default AS "isDefault"`
+
+function foldAddress({ line, city }: Pick<Address, "line" | "city">): string {
+  return foldSearchText(`${line} ${city}`)
+}
 
 /** The default address comes first, then the others from the oldest. */
 export function selectAddresses(db: Queryable, userId: string) {
@@ -45,8 +53,9 @@ export function insertAddress(
 ) {
   return tx.queryOne<Address>(
     `INSERT INTO addresses
-       (user_id, client_id, label, line, city, access_notes, lat, lng, is_default, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+       (user_id, client_id, label, line, city, access_notes, lat, lng, is_default, created_at,
+        search_text)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
      RETURNING ${ADDRESS_COLUMNS}`,
     [
       userId,
@@ -59,6 +68,7 @@ export function insertAddress(
       address.lng,
       address.isDefault ?? false,
       createdAt,
+      foldAddress(address),
     ]
   )
 }
@@ -69,7 +79,7 @@ export async function updateAddressRow(
 ): Promise<void> {
   await tx.query(
     `UPDATE addresses SET label = $2, line = $3, city = $4, access_notes = $5, lat = $6, lng = $7,
-       is_default = $8
+       is_default = $8, search_text = $9
      WHERE id = $1`,
     [
       address.id,
@@ -80,6 +90,7 @@ export async function updateAddressRow(
       address.lat,
       address.lng,
       address.isDefault,
+      foldAddress(address),
     ]
   )
 }

@@ -1,1 +1,28 @@
-export const documents = {}
+export const documents = {
+  taxNumber: "VAT no.",
+  quote: {
+    title: "Quote",
+    extraWorkTitle: "Quote for extra work",
+    fileName: "quote-{{reference}}.pdf",
+    customer: "Customer",
+    issuedOn: "Issued on",
+    validUntil: "Valid until",
+    description: "Description",
+    quantity: "Qty",
+    unitPrice: "Unit price",
+    vat: "VAT",
+    amount: "Amount",
+    net: "Total before VAT",
+    vatSubtotal: "VAT {{rate}} on {{net}}",
+    total: "Total",
+    notes: "Notes",
+    statuses: {
+      expired: "Expired",
+      accepted: "Accepted",
+      acceptedByPhone: "Accepted by phone",
+      declined: "Declined",
+      replaced: "Replaced by a newer quote",
+      voided: "No longer valid",
+    },
+  },
+}

@@ -29,16 +29,17 @@ export interface DerivedStep {
   expiresAt: string | null
 }
 
+export function deriveFirstStep(type: RequestType): NextStep {
+  return type === "quote" ? "send_quote" : "offer_slots"
+}
+
 function deriveUnscheduledStep(facts: RequestFacts): NextStep {
   if (facts.lastVisitOutcome === "quote_to_follow") {
     if (facts.followUpAnswer === null) return "send_quote"
     if (facts.followUpAnswer === "declined") return "complete_request"
   }
-  const needsFirstQuote =
-    facts.status === "submitted" &&
-    facts.type === "quote" &&
-    !facts.wereSlotsOffered
-  return needsFirstQuote ? "send_quote" : "offer_slots"
+  const isUnanswered = facts.status === "submitted" && !facts.wereSlotsOffered
+  return isUnanswered ? deriveFirstStep(facts.type) : "offer_slots"
 }
 
 function deriveFirmStep(facts: RequestFacts): NextStep {

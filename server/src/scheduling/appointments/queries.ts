@@ -1,6 +1,7 @@
 import type { Appointment, ParsedRouteInput } from "@fusewell/contract"
 import type { Queryable, Transaction } from "../../db/database"
 import { buildPhotoListSql } from "../../photos/queries"
+import { REQUEST_ADDRESS_JSON } from "../../requests/queries"
 import type { Period, TechnicianPeriod } from "../periods"
 import { buildOverlapCondition } from "../queries"
 
@@ -38,10 +39,7 @@ const ROW_COLUMNS = `${STATE_COLUMNS},
     'number', requests.number, 'title', requests.title, 'area', requests.area,
     'customerId', requests.user_id, 'lat', requests.lat, 'lng', requests.lng,
     'customerName', (SELECT display_name FROM users WHERE users.id = requests.user_id),
-    'address', CASE WHEN requests.address_line IS NOT NULL THEN json_build_object(
-      'label', requests.address_label, 'line', requests.address_line,
-      'city', requests.city, 'accessNotes', requests.access_notes
-    ) END
+    'address', ${REQUEST_ADDRESS_JSON}
   ) AS request`
 
 const FROM_APPOINTMENTS =

@@ -1,12 +1,13 @@
 import { ApiError } from "../../http/ApiError"
 import { attachPhotos } from "../../photos/attachPhotos"
+import { closeOpenQuote } from "../../quotes/queries"
 import type { LockedRequest } from "../../requests/lifecycle/queries"
 import { recordRequestChange } from "../../requests/lifecycle/recordRequestChange"
 import {
   createDoneChanges,
   saveAppointment,
 } from "../appointments/saveAppointment"
-import { insertWorkReport, voidOpenQuote } from "./queries"
+import { insertWorkReport } from "./queries"
 import { startVisit } from "./startVisit"
 import type { VisitAction, VisitUpdateOf } from "./visitAction"
 
@@ -55,7 +56,7 @@ export async function finishVisit(
       : action.request
 
   await storeReport(action, update)
-  if (outcome === "done") await voidOpenQuote(tx, request.id)
+  if (outcome === "done") await closeOpenQuote(tx, request.id, "voided")
   const details = await saveAppointment(context, tx, appointment, {
     ...createDoneChanges(appointment, occurredAt),
     outcome,

@@ -23,13 +23,3 @@ export async function insertWorkReport(
     ]
   )
 }
-
-export async function voidOpenQuote(
-  tx: Transaction,
-  requestId: string
-): Promise<void> {
-  await tx.query(
-    "UPDATE quotes SET status = 'voided' WHERE request_id = $1 AND status = 'sent'",
-    [requestId]
-  )
-}

@@ -1,0 +1,196 @@
+import {
+  AREAS,
+  isOpenStatus,
+  LIMITS,
+  NEXT_STEPS,
+  STAFF_STEPS,
+  type Area,
+  type RequestFilter,
+  type RequestStatus,
+  type RequestSummary,
+  type Role,
+} from "@fusewell/contract"
+import type { Queryable } from "../../db/database"
+import { buildSummaryColumns } from "../queries"
+import { listFilterStatuses } from "./filters"
+
+export type SortKey = [priority: number, number: number]
+export type ListRow = RequestSummary & { priority: number }
+
+export interface ListCriteria {
+  now: Date
+  before: SortKey
+  rowCount: number
+  filter: RequestFilter
+  area: Area | undefined
+  searchPatterns: string[]
+}
+
+export interface RequestCount {
+  area: Area
+  /** A request that needs staff is counted under its status and again under `needs_us`. */
+  group: RequestStatus | "needs_us"
+  count: number
+}
+
+/** How many requests a search reads in list order before it turns to the trigram index. */
+export const SEARCH_WINDOW_SIZE = 3000
+const INDEXED_PATTERN_COUNT = 3
+
+const IS_OPEN = "next_step <> 'none'"
+const LIST_ORDER = "ORDER BY priority DESC, number DESC"
+const SEARCH_DOCUMENT =
+  "get_search_document(number, search_text, customer_search_text)"
+
+// No index serves array_position, so the planner keeps to the one that gives the order.
+const MATCHES_CRITERIA = `array_position($5::text[], status) IS NOT NULL
+  AND array_position($6::text[], area) IS NOT NULL
+  AND array_position($7::text[], get_current_step(next_step, next_step_expires_at, $1)) IS NOT NULL
+  AND ${SEARCH_DOCUMENT} LIKE ALL ($8::text[])`
+
+/** A literal `maxRows` lets PostgreSQL cache the plan, which a parameter in LIMIT prevents. */
+function buildOrderedScan(
+  source: string,
+  condition: string,
+  maxRows = LIMITS.pageSize.max + 1
+) {
+  return `SELECT * FROM ${source} WHERE (priority, number) < ($2, $3) AND ${condition}
+    ${LIST_ORDER} LIMIT ${maxRows}`
+}
+
+function buildPageSql(role: Role, candidates: string) {
+  return `SELECT ${buildSummaryColumns(role)}, requests.priority
+    FROM (SELECT * FROM (${candidates}) candidates ${LIST_ORDER} LIMIT $4) requests ${LIST_ORDER}`
+}
+
+function getScanCondition({ filter }: ListCriteria) {
+  return listFilterStatuses(filter).every(isOpenStatus) ? IS_OPEN : "true"
+}
+
+function listPageValues({ now, before, rowCount }: ListCriteria) {
+  return [now, ...before, rowCount]
+}
+
+function listCriteriaValues(criteria: ListCriteria) {
+  const { filter, area, searchPatterns } = criteria
+  return [
+    ...listPageValues(criteria),
+    listFilterStatuses(filter),
+    area ? [area] : AREAS,
+    filter === "needs_us" ? STAFF_STEPS : NEXT_STEPS,
+    searchPatterns,
+  ]
+}
+
+const SELECT_OPEN_REQUESTS = buildPageSql(
+  "staff",
+  buildOrderedScan("requests", IS_OPEN)
+)
+
+export function selectOpenRequests(db: Queryable, criteria: ListCriteria) {
+  return db.query<ListRow>(SELECT_OPEN_REQUESTS, listPageValues(criteria))
+}
+
+export function selectCustomerRequests(
+  db: Queryable,
+  customerId: string,
+  criteria: ListCriteria
+) {
+  return db.query<ListRow>(
+    buildPageSql(
+      "customer",
+      buildOrderedScan("requests", `user_id = $9 AND ${MATCHES_CRITERIA}`)
+    ),
+    [...listCriteriaValues(criteria), customerId]
+  )
+}
+
+/** Reads one page of each status and area pair, so that a rare pair is as fast as a common one. */
+export function selectRequestsByStatusAndArea(
+  db: Queryable,
+  criteria: ListCriteria
+) {
+  const { filter, area } = criteria
+  return db.query<ListRow>(
+    buildPageSql(
+      "staff",
+      `SELECT page.* FROM unnest($5::text[]) pair_status, unnest($6::text[]) pair_area, LATERAL (
+         SELECT * FROM (${buildOrderedScan("requests", "status = pair_status AND area = pair_area")}) pair
+         ${LIST_ORDER} LIMIT $4
+       ) page`
+    ),
+    [
+      ...listPageValues(criteria),
+      listFilterStatuses(filter),
+      area ? [area] : AREAS,
+    ]
+  )
+}
+
+export function selectRequestsNeedingStaff(
+  db: Queryable,
+  criteria: ListCriteria
+) {
+  return db.query<ListRow>(
+    buildPageSql(
+      "staff",
+      buildOrderedScan("requests", `${IS_OPEN} AND ${MATCHES_CRITERIA}`)
+    ),
+    listCriteriaValues(criteria)
+  )
+}
+
+/** Searches the next `SEARCH_WINDOW_SIZE` requests, and stops at a full page. */
+export function searchWindow(db: Queryable, criteria: ListCriteria) {
+  const scan = buildOrderedScan(
+    "requests",
+    getScanCondition(criteria),
+    SEARCH_WINDOW_SIZE
+  )
+  return db.query<ListRow>(
+    buildPageSql(
+      "staff",
+      buildOrderedScan(`(${scan}) search_window`, MATCHES_CRITERIA)
+    ),
+    listCriteriaValues(criteria)
+  )
+}
+
+export async function hasRequestsBeyondWindow(
+  db: Queryable,
+  criteria: ListCriteria
+): Promise<boolean> {
+  const rows = await db.query(
+    `SELECT FROM requests WHERE (priority, number) < ($1, $2) AND ${getScanCondition(criteria)}
+     ${LIST_ORDER} OFFSET ${SEARCH_WINDOW_SIZE} LIMIT 1`,
+    criteria.before
+  )
+  return rows.length > 0
+}
+
+/** Reads every request that has the longest search terms. `OFFSET 0` keeps the planner on the trigram index. */
+export function searchTrigramIndex(db: Queryable, criteria: ListCriteria) {
+  const indexedPatterns = criteria.searchPatterns.slice(
+    0,
+    INDEXED_PATTERN_COUNT
+  )
+  const conditions = indexedPatterns.map(
+    (_pattern, index) => `${SEARCH_DOCUMENT} LIKE $${index + 9}`
+  )
+  const matches = `(SELECT * FROM requests WHERE ${conditions.join(" AND ")} OFFSET 0) matches`
+  return db.query<ListRow>(
+    buildPageSql("staff", buildOrderedScan(matches, MATCHES_CRITERIA)),
+    [...listCriteriaValues(criteria), ...indexedPatterns]
+  )
+}
+
+export function selectRequestCounts(db: Queryable, now: Date) {
+  return db.query<RequestCount>(
+    `SELECT area, status AS "group", count(*) FROM requests GROUP BY status, area
+     UNION ALL
+     SELECT area, 'needs_us', count(*) FROM requests
+     WHERE ${IS_OPEN} AND get_current_step(next_step, next_step_expires_at, $1) = ANY($2)
+     GROUP BY area`,
+    [now, STAFF_STEPS]
+  )
+}
