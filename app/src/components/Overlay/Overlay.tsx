@@ -56,6 +56,7 @@ export function Overlay({
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
         <View
           aria-hidden={!isOpen}
+          tabIndex={-1}
           onAccessibilityEscape={onClose}
           style={{ flex: 1, pointerEvents: isOpen ? "auto" : "none" }}
         >

@@ -31,7 +31,7 @@ export interface SheetProps extends OverlayControlProps {
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return (
     <View style={style}>
-      <View className="flex-1 rounded-t-sheet bg-surface" />
+      <View className="-mb-96 flex-1 rounded-t-sheet bg-surface" />
     </View>
   )
 }
@@ -88,6 +88,9 @@ export function SheetPanel({
       accessibilityRole={null}
       accessibilityLabel={null}
       animationConfigs={SHEET_SPRING}
+      // An attached sheet overflows a clipping container, which focusing an input can scroll.
+      detached
+      enableOverDrag={false}
       enablePanDownToClose
       enableContentPanningGesture={false}
       backgroundComponent={SheetBackground}
