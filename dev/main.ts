@@ -1,19 +1,16 @@
 import path from "node:path"
 import { parseArgs } from "node:util"
 import { formatPhone } from "@fusewell/contract"
-import { createServer as createViteServer } from "vite"
 import { DEMO_LOGINS } from "./demo/logins"
+import { DEV_SERVER_PORT } from "./devServerPort"
 import { findDatabaseProblem, findPortProblem } from "./preflight"
 import { startDemoServer } from "./server/demoServer"
-import { LOOPBACK_HOST } from "./server/localServer"
-import { createGatewayPlugin } from "./vite/gatewayPlugin"
-
-const DEFAULT_API_PORT = 3000
+import { startViteServer } from "./vite/viteServer"
 
 const { values: flags } = parseArgs({
   options: { reset: { type: "boolean", default: false } },
 })
-const port = Number(process.env.PORT || DEFAULT_API_PORT)
+const port = Number(process.env.PORT || DEV_SERVER_PORT)
 
 const problem = (await findDatabaseProblem()) ?? (await findPortProblem(port))
 if (problem) {
@@ -21,20 +18,15 @@ if (problem) {
   process.exit(1)
 }
 
-console.log("Preparing the demo firm and the app…")
+console.log(
+  "Preparing the demo firm and the app. The first start takes longest."
+)
 const server = await startDemoServer({
   dataDirectory: path.join(import.meta.dirname, ".data"),
   port,
   shouldReset: flags.reset,
 })
-const vite = await createViteServer({
-  configFile: path.join(import.meta.dirname, "vite.config.ts"),
-  logLevel: "error",
-  clearScreen: false,
-  plugins: [createGatewayPlugin(server.url, server.sentMessages)],
-  server: { host: LOOPBACK_HOST },
-})
-await vite.listen()
+const vite = await startViteServer(server.url, server.sentMessages)
 
 let shutdown: Promise<never> | undefined
 // npm forwards Ctrl-C, so the signal arrives more than once.

@@ -1,4 +1,6 @@
 import { createRoot } from "react-dom/client"
+// NativeWind reads its settings from this stylesheet as it loads, and throws if it arrives later.
+import "../../app/global.css"
 
 const container = document.getElementById("root")
 if (!container) throw new Error("index.html has no #root element")

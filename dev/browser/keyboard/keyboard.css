@@ -2,7 +2,6 @@
   position: fixed;
   inset: auto 0 0;
   z-index: 99999;
-  box-sizing: border-box;
   display: grid;
   grid-auto-rows: 1fr;
   gap: 10px;

@@ -65,7 +65,6 @@
 
   .card,
   .logins button {
-    box-sizing: border-box;
     display: grid;
     gap: 2px;
     width: 100%;

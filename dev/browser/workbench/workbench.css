@@ -37,6 +37,7 @@
 }
 
 .phone-body {
+  box-sizing: content-box;
   width: 390px;
   height: 844px;
   overflow: clip;
