@@ -22,7 +22,7 @@ function resolvePath(path: string) {
 }
 
 function toFileUri(path: string) {
-  return `file://${encodeURI(resolvePath(path))}`
+  return `file://${resolvePath(path)}`
 }
 
 async function importFile(source: string, path: string) {

@@ -8,12 +8,11 @@ export const sharing: Sharing = {
     // The recipient sees the name on disk, and the library's Android
     // FileProvider serves only the temporary directory.
     const directory = createTemporaryPath()
-    const safeName = fileName.replaceAll("/", "-")
     await mkdir(directory)
-    await copyFile(decodeURI(uri), `${directory}/${safeName}`)
+    await copyFile(uri, `${directory}/${fileName}`)
 
     await Share.open({
-      url: `file://${directory}/${encodeURIComponent(safeName)}`,
+      url: `file://${directory}/${encodeURIComponent(fileName)}`,
       type: mediaType,
       failOnCancel: false,
     })
