@@ -14,6 +14,7 @@ import { BookingConfirmedScreen } from "screens/customer/BookingConfirmedScreen/
 import { EditAddressScreen } from "screens/customer/EditAddressScreen/EditAddressScreen"
 import { HistoryScreen } from "screens/customer/HistoryScreen/HistoryScreen"
 import { NewRequestScreen } from "screens/customer/NewRequestScreen/NewRequestScreen"
+import { PendingRequestScreen } from "screens/customer/PendingRequestScreen/PendingRequestScreen"
 import { RequestDetailScreen } from "screens/customer/RequestDetailScreen/RequestDetailScreen"
 import { CodeEntryScreen } from "screens/signIn/CodeEntryScreen/CodeEntryScreen"
 import { PhoneSignInScreen } from "screens/signIn/PhoneSignInScreen/PhoneSignInScreen"
@@ -46,6 +47,7 @@ const CUSTOMER_SCREENS = (
     <Stack.Screen name="Tabs" component={CustomerTabs} />
     <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
     <Stack.Screen name="NewRequest" component={NewRequestScreen} />
+    <Stack.Screen name="PendingRequest" component={PendingRequestScreen} />
     <Stack.Screen name="History" component={HistoryScreen} />
     <Stack.Screen name="BookAppointment" component={BookAppointmentScreen} />
     <Stack.Screen name="BookingConfirmed" component={BookingConfirmedScreen} />

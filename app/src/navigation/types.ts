@@ -39,7 +39,10 @@ type CommonParamList = {
 }
 
 type CustomerParamList = {
-  NewRequest: { area: Area; templateRequestId?: string }
+  /** With neither id, the latest draft for `area` is resumed. */
+  NewRequest: { area: Area; draftId?: string; templateRequestId?: string }
+  /** A request that is still in the outbox. */
+  PendingRequest: { clientId: string }
   History: undefined
   BookAppointment: { requestId: string }
   BookingConfirmed: { requestId: string; appointmentId: string }

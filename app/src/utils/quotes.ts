@@ -1,10 +1,14 @@
-import type { Quote, QuoteStatus } from "@fusewell/contract"
+import {
+  isQuoteExpired,
+  type Quote,
+  type QuoteStatus,
+} from "@fusewell/contract"
 
 export type QuoteState = Exclude<QuoteStatus, "sent"> | "open" | "expired"
 
 export function getQuoteState(quote: Quote, nowMs: number): QuoteState {
   if (quote.status !== "sent") return quote.status
-  return nowMs < Date.parse(quote.expiresAt) ? "open" : "expired"
+  return isQuoteExpired(quote, nowMs) ? "expired" : "open"
 }
 
 /** Splits `quotes`, given newest first: the newest and the accepted ones are current. */

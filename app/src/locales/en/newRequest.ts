@@ -19,6 +19,7 @@ export const newRequest = {
     intervention: "What happens, and since when?",
     quote: "What would you like done?",
   },
+  photos: "Photos · optional · {{total}} of {{maximum}}",
   siteType: "System type",
   urgent: "It's urgent",
   urgentHint: "It can't wait, so we look at it first.",

@@ -120,8 +120,8 @@ export const requests = {
     sent: "Sent {{time}}",
     chat: "Chat with support",
     again: "Request again",
-    where: "Where",
-    withLocation: "Your location was shared too",
+    withLocation: "Your position was sent with the request.",
+    chatShort: "Chat",
   },
   emergency: {
     unseen: "Not yet seen",
@@ -141,6 +141,7 @@ export const requests = {
     messageWithVisit:
       "Your appointment will be cancelled too. You can ask again at any time.",
     confirm: "Yes, cancel it",
+    offline: "You're offline. Connect to cancel.",
     inProgress: "Work has started. To stop it, chat with us or call.",
     reasons: {
       solved: "The problem is solved",
@@ -151,8 +152,6 @@ export const requests = {
   pending: {
     title: "Your request",
     subtitle: "Not sent yet",
-    sending: "Pending · sending",
-    offline: "Pending · sends when you're online",
     refused: "Not sent · needs your attention",
     sendingHint:
       "It's saved on this phone, and we keep trying while the app is open.",

@@ -21,6 +21,7 @@ export const newRequest: Translation<"newRequest"> = {
     intervention: "Cosa succede, e da quando?",
     quote: "Che lavoro vorresti fare?",
   },
+  photos: "Foto · facoltative · {{total}} di {{maximum}}",
   siteType: "Tipo di impianto",
   urgent: "È urgente",
   urgentHint: "Non può aspettare: la guardiamo per prima.",

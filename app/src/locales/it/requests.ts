@@ -123,8 +123,8 @@ export const requests: Translation<"requests"> = {
     sent: "Inviata {{time}}",
     chat: "Scrivi all'assistenza",
     again: "Richiedi di nuovo",
-    where: "Dove",
-    withLocation: "Hai condiviso anche la tua posizione",
+    withLocation: "La tua posizione è stata inviata con la richiesta.",
+    chatShort: "Chat",
   },
   emergency: {
     unseen: "Non ancora vista",
@@ -145,6 +145,7 @@ export const requests: Translation<"requests"> = {
     messageWithVisit:
       "Sarà annullato anche l'appuntamento. Puoi rifare la richiesta quando vuoi.",
     confirm: "Sì, annullala",
+    offline: "Sei offline. Connettiti per annullare.",
     inProgress: "Il lavoro è iniziato. Per fermarlo, scrivici o chiamaci.",
     reasons: {
       solved: "Il problema è risolto",
@@ -155,8 +156,6 @@ export const requests: Translation<"requests"> = {
   pending: {
     title: "La tua richiesta",
     subtitle: "Non ancora inviata",
-    sending: "In attesa · invio in corso",
-    offline: "In attesa · parte quando sei online",
     refused: "Non inviata · da controllare",
     sendingHint:
       "È salvata su questo telefono e continuiamo a provare finché l'app è aperta.",

@@ -25,6 +25,17 @@ export function createDrafts({ services, store }: EngineContext) {
     return record && schema.safeParse(record.value).data
   }
 
+  function listDrafts<Schema extends z.ZodType>(
+    keyPrefix: string,
+    schema: Schema
+  ): z.output<Schema>[] {
+    return records
+      .listKeys()
+      .filter((key) => key.startsWith(keyPrefix))
+      .map((key) => readDraft(key, schema))
+      .filter((draft) => draft !== undefined)
+  }
+
   function saveDraft(key: string, value: unknown, customerId?: string): void {
     // A screen that unmounts after the wipe must leave nothing behind.
     if (store.getState().session.dataOwnerId === null) return
@@ -38,5 +49,11 @@ export function createDrafts({ services, store }: EngineContext) {
     }
   }
 
-  return { readDraft, saveDraft, clearDraft: records.remove, forgetCustomers }
+  return {
+    readDraft,
+    listDrafts,
+    saveDraft,
+    clearDraft: records.remove,
+    forgetCustomers,
+  }
 }

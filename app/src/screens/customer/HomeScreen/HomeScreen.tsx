@@ -1,5 +1,59 @@
+import { useFocusEffect } from "@react-navigation/native"
+import { PagedList } from "components/PagedList/PagedList"
+import { RequestRow } from "components/RequestRow/RequestRow"
 import { Screen } from "components/Screen/Screen"
+import { SkeletonList } from "components/Skeleton/SkeletonList"
+import { useOutboxItems } from "hooks/useOutbox"
+import { usePrefetch } from "hooks/usePrefetch"
+import { useRequestDrafts } from "hooks/useRequestDrafts"
+import { useCallback, useState } from "react"
+import { useListRequestsInfiniteQuery } from "services/api/requestApi"
+import { DraftRow } from "./components/DraftRow"
+import { HomeIntro } from "./components/HomeIntro"
+import { NoOpenRequests } from "./components/NoOpenRequests"
+import { PendingRow } from "./components/PendingRow"
 
 export function HomeScreen() {
-  return <Screen />
+  const { prefetchRequest } = usePrefetch()
+  const openQuery = useListRequestsInfiniteQuery({ query: { status: "open" } })
+  // Also loads History ahead of its tap.
+  const closedQuery = useListRequestsInfiniteQuery({
+    query: { status: "closed" },
+  })
+  const pendingItems = useOutboxItems("request")
+  const { listDrafts } = useRequestDrafts()
+  const [drafts, setDrafts] = useState(listDrafts)
+  useFocusEffect(useCallback(() => setDrafts(listDrafts()), [listDrafts]))
+
+  const hasLocalRows = pendingItems.length + drafts.length > 0
+  const hasHistory = Boolean(closedQuery.data?.pages[0]?.items.length)
+  const hasUnsentEmergency = pendingItems.some(
+    ({ body }) => body.area === "emergency_electrical"
+  )
+
+  return (
+    <Screen>
+      <PagedList
+        query={openQuery}
+        isCompact
+        header={
+          <>
+            <HomeIntro hasUnsentEmergency={hasUnsentEmergency} />
+            {pendingItems.map((item) => (
+              <PendingRow key={item.clientId} item={item} />
+            ))}
+            {drafts.map((draft) => (
+              <DraftRow key={draft.clientId} draft={draft} />
+            ))}
+          </>
+        }
+        skeleton={<SkeletonList rowCount={2} />}
+        emptyState={
+          hasLocalRows ? null : <NoOpenRequests hasHistory={hasHistory} />
+        }
+        renderItem={({ item }) => <RequestRow request={item} />}
+        onItemVisible={({ id }) => prefetchRequest(id)}
+      />
+    </Screen>
+  )
 }

@@ -1,5 +1,127 @@
-import { Screen } from "components/Screen/Screen"
+import { Button } from "components/Button/Button"
+import { ConfirmDialog } from "components/ConfirmDialog/ConfirmDialog"
+import { FormScreen } from "components/FormScreen/FormScreen"
+import { Header } from "components/Header/Header"
+import { IconButton } from "components/IconButton/IconButton"
+import { ProblemFields } from "components/RequestFields/ProblemFields"
+import { SiteTypeField } from "components/RequestFields/SiteTypeField"
+import { TimingFields } from "components/RequestFields/TimingFields"
+import { useDisclosure } from "hooks/useDisclosure"
+import { useIsOnline } from "hooks/useIsOnline"
+import Trash from "lucide-react-native/icons/trash"
+import type { ScreenProps } from "navigation/types"
+import { useRef } from "react"
+import { FormProvider, useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { Keyboard, View } from "react-native"
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
+import { useListAddressesQuery } from "services/api/accountApi"
+import { OfflineHint } from "./components/OfflineHint"
+import { PhotosField } from "./components/PhotosField"
+import { SafetyAdvice } from "./components/SafetyAdvice"
+import { SiteFields } from "./components/SiteFields"
+import { useRequestForm } from "./useRequestForm"
+import { useSendRequest } from "./useSendRequest"
+import { useSite } from "./useSite"
 
-export function NewRequestScreen() {
-  return <Screen />
+export function NewRequestScreen({
+  navigation,
+  route,
+}: ScreenProps<"NewRequest">) {
+  const { t } = useTranslation(["newRequest", "common"])
+  const isOnline = useIsOnline()
+  const discardDialog = useDisclosure()
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  const siteOffsetRef = useRef(0)
+
+  const addresses = useListAddressesQuery().data?.items
+  const { form, isSaved, closeDraft, markSent } = useRequestForm(
+    route.params,
+    addresses
+  )
+  const site = useSite(form, addresses)
+  const send = useSendRequest(form, {
+    onQueued: markSent,
+    onMissingSite: revealSite,
+  })
+  const [type, area] = useWatch({
+    control: form.control,
+    name: ["type", "area"],
+  })
+  const isEmergency = area === "emergency_electrical"
+
+  function revealSite() {
+    Keyboard.dismiss()
+    scrollRef.current?.scrollTo({ y: siteOffsetRef.current })
+  }
+
+  function discardDraft() {
+    closeDraft()
+    navigation.goBack()
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        scrollRef={scrollRef}
+        header={
+          <Header
+            title={t(`header.${type}`)}
+            subtitle={isSaved ? t("draft.saved") : undefined}
+            action={
+              isSaved && (
+                <IconButton
+                  icon={Trash}
+                  size={20}
+                  tone="secondary"
+                  label={t("draft.discard")}
+                  disabled={send.isBusy}
+                  onPress={discardDialog.open}
+                />
+              )
+            }
+          />
+        }
+        footer={
+          <>
+            {!isOnline && <OfflineHint isEmergency={isEmergency} />}
+            <Button
+              size="footer"
+              label={t("send")}
+              isBusy={send.isBusy}
+              disabled={site.locationState === "locating"}
+              onPress={send.runAction}
+            />
+          </>
+        }
+      >
+        <View
+          className="gap-4"
+          style={{ pointerEvents: send.isBusy ? "none" : "auto" }}
+        >
+          {isEmergency && <SafetyAdvice />}
+          <ProblemFields />
+          <PhotosField />
+          <View
+            onLayout={({ nativeEvent }) => {
+              siteOffsetRef.current = nativeEvent.layout.y
+            }}
+          >
+            <SiteFields form={form} site={site} />
+          </View>
+          <SiteTypeField />
+          <TimingFields />
+        </View>
+        <ConfirmDialog
+          isOpen={discardDialog.isOpen}
+          onClose={discardDialog.close}
+          title={t("draft.discardTitle")}
+          message={t("draft.discardMessage")}
+          confirmLabel={t("common:actions.discard")}
+          cancelLabel={t("common:discard.keepEditing")}
+          onConfirm={discardDraft}
+        />
+      </FormScreen>
+    </FormProvider>
+  )
 }

@@ -1,0 +1,73 @@
+import { AddressFields } from "components/AddressFields/AddressFields"
+import { Banner } from "components/Banner/Banner"
+import { Card } from "components/Card/Card"
+import { FieldError } from "components/FieldError/FieldError"
+import { Section } from "components/Section/Section"
+import { SwitchRow } from "components/SwitchRow/SwitchRow"
+import { useServices } from "hooks/useServices"
+import { useFormState } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { isAddressRemoved } from "../requestFormSchema"
+import type { RequestForm } from "../useRequestForm"
+import type { Site } from "../useSite"
+import { AddressRow } from "./AddressRow"
+
+export function SiteFields({ form, site }: { form: RequestForm; site: Site }) {
+  const { t } = useTranslation(["newRequest", "common", "errors"])
+  const { permissions } = useServices()
+  const { errors } = useFormState({ control: form.control })
+  const { locationState, hasCoordinates } = site
+  const isLocating = locationState === "locating"
+
+  function getError(): string | undefined {
+    if (isAddressRemoved(site.addressId, site.addresses))
+      return t("errors:address_not_found")
+    return errors.addressId && t("site.required")
+  }
+
+  function getLocationHint(): string | undefined {
+    if (isLocating) return t("site.locating")
+    return hasCoordinates ? t("site.located") : undefined
+  }
+
+  return (
+    <Section label={t("site.label")}>
+      <Card hasRows className="mt-1">
+        <AddressRow site={site} />
+        {site.isNewAddress && (
+          <View className="pb-4 pt-2">
+            <AddressFields form={form} />
+          </View>
+        )}
+        <View className="border-t border-hairline">
+          <SwitchRow
+            label={t("site.useLocation")}
+            description={getLocationHint()}
+            value={hasCoordinates || isLocating}
+            onChange={site.toggleLocation}
+          />
+        </View>
+      </Card>
+      <FieldError message={getError()} />
+      {locationState === "denied" && (
+        <Banner
+          tone="waiting"
+          message={t("site.denied")}
+          action={{
+            label: t("common:actions.openSettings"),
+            onPress: () => void permissions.openSettings(),
+          }}
+          className="mt-2"
+        />
+      )}
+      {locationState === "unavailable" && (
+        <Banner
+          tone="waiting"
+          message={t("site.unavailable")}
+          className="mt-2"
+        />
+      )}
+    </Section>
+  )
+}

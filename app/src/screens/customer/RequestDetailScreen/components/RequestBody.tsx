@@ -1,0 +1,32 @@
+import type { RequestDetail } from "@fusewell/contract"
+import { ProblemCard } from "components/ProblemCard/ProblemCard"
+import { QuoteList } from "components/QuoteList/QuoteList"
+import { RequestHistory } from "components/RequestHistory/RequestHistory"
+import { RequestProgress } from "components/RequestProgress/RequestProgress"
+import { View } from "react-native"
+import { CancelRequest } from "./CancelRequest"
+import { EmergencyStatus } from "./EmergencyStatus"
+import { QuoteActions } from "./QuoteActions"
+import { SiteNote } from "./SiteNote"
+
+export function RequestBody({ request }: { request: RequestDetail }) {
+  return (
+    <>
+      <RequestProgress request={request} />
+      <View className="gap-3 px-4 pt-4">
+        <EmergencyStatus request={request} />
+        <QuoteList
+          request={request}
+          renderActions={(quote, state) => (
+            <QuoteActions request={request} quote={quote} state={state} />
+          )}
+        />
+        <ProblemCard request={request}>
+          <SiteNote request={request} />
+        </ProblemCard>
+        <RequestHistory history={request.history} />
+        <CancelRequest request={request} />
+      </View>
+    </>
+  )
+}
