@@ -29,6 +29,7 @@ export function SheetScrollView({
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={0}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
