@@ -1,7 +1,9 @@
 import { EngineProvider } from "components/EngineProvider/EngineProvider"
 import { ErrorBoundary } from "components/ErrorBoundary/ErrorBoundary"
+import { LiveBanners } from "components/LiveBanners/LiveBanners"
 import { UiProviders } from "components/UiProviders/UiProviders"
 import { useLanguage } from "hooks/useLanguage"
+import { useUser } from "hooks/useUser"
 import { RootNavigator } from "navigation/RootNavigator"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import {
@@ -12,10 +14,12 @@ import type { Services } from "services/ports/Services"
 
 function AppContent() {
   const { language } = useLanguage()
+  const user = useUser()
   return (
     <UiProviders language={language}>
       <ErrorBoundary>
         <RootNavigator />
+        {user && !user.isNew && <LiveBanners />}
       </ErrorBoundary>
     </UiProviders>
   )

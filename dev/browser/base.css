@@ -83,3 +83,8 @@ body,
     background-position: right;
   }
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

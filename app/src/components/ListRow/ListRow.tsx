@@ -13,6 +13,8 @@ interface ListRowProps {
   leading: ReactNode
   title: string
   detail: string
+  /** One line of the latest message. */
+  preview?: string
   status?: Status
   onPress: () => void
   /** Shown beside the title, in place of the chevron. */
@@ -25,6 +27,7 @@ export function ListRow({
   leading,
   title,
   detail,
+  preview,
   status,
   onPress,
   age,
@@ -35,7 +38,7 @@ export function ListRow({
   const unreadLabel = unreadCount > 0 && t("unread", { count: unreadCount })
   return (
     <Touchable
-      aria-label={[title, detail, status?.text, age, unreadLabel]
+      aria-label={[title, detail, preview, status?.text, age, unreadLabel]
         .filter(Boolean)
         .join(", ")}
       onPress={() => onPress()}
@@ -65,6 +68,16 @@ export function ListRow({
               <Text variant="detail" tone="secondary">
                 {detail}
               </Text>
+              {preview ? (
+                <Text
+                  variant="compact"
+                  tone={unreadCount > 0 ? "primary" : "secondary"}
+                  weight={unreadCount > 0 ? "semibold" : "medium"}
+                  numberOfLines={1}
+                >
+                  {preview}
+                </Text>
+              ) : null}
               {status && <StatusLine {...status} />}
             </View>
             {age ? <CountBadge count={unreadCount} /> : null}

@@ -1,7 +1,7 @@
 import { Banner } from "components/Banner/Banner"
 import { Button } from "components/Button/Button"
-import { useIsOnline } from "hooks/useIsOnline"
 import { useOutbox } from "hooks/useOutbox"
+import { useOutboxStatus } from "hooks/useOutboxStatus"
 import Clock from "lucide-react-native/icons/clock"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -18,35 +18,32 @@ interface OutboxBannerProps {
 
 /** Shows a queued item as pending, or as refused with the reason, retry and discard. */
 export function OutboxBanner({
-  item: { clientId, errorCode },
+  item,
   onEdit,
   ...bannerProps
 }: OutboxBannerProps) {
-  const { t } = useTranslation(["sync", "common", "errors"])
+  const { t } = useTranslation()
   const { retryItem, discardItem } = useOutbox()
-  const isOnline = useIsOnline()
+  const getOutboxStatus = useOutboxStatus()
+  const { clientId, errorCode } = item
+  const { tone, text: message } = getOutboxStatus(item)
 
   if (errorCode === null) {
-    const message = t(isOnline ? "outbox.sending" : "outbox.waiting")
     return (
-      <Banner tone="waiting" icon={Clock} message={message} {...bannerProps} />
+      <Banner tone={tone} icon={Clock} message={message} {...bannerProps} />
     )
   }
 
   const actions = [
-    { label: t("common:actions.retry"), onPress: () => retryItem(clientId) },
-    ...(onEdit ? [{ label: t("common:actions.edit"), onPress: onEdit }] : []),
+    { label: t("actions.retry"), onPress: () => retryItem(clientId) },
+    ...(onEdit ? [{ label: t("actions.edit"), onPress: onEdit }] : []),
     {
-      label: t("common:actions.discard"),
+      label: t("actions.discard"),
       onPress: () => discardItem(clientId),
     },
   ]
   return (
-    <Banner
-      tone="accent"
-      message={`${t("outbox.failed")}. ${t(`errors:${errorCode}`)}`}
-      {...bannerProps}
-    >
+    <Banner tone={tone} message={message} {...bannerProps}>
       <View className="-mb-3 -mt-1.5 flex-row flex-wrap gap-x-5">
         {actions.map((action) => (
           <Button

@@ -1,0 +1,48 @@
+import { useFocusEffect } from "@react-navigation/native"
+import { useEngine } from "hooks/useEngine"
+import { useCallback, useRef, useState } from "react"
+import { localPhotoSchema } from "services/photos/localPhoto"
+import * as z from "zod"
+import type { ChatSubject } from "./useChatSubject"
+
+const messageDraftSchema = z.object({
+  text: z.string(),
+  photos: z.array(localPhotoSchema),
+})
+type MessageDraft = z.infer<typeof messageDraftSchema>
+
+export const EMPTY_DRAFT: MessageDraft = { text: "", photos: [] }
+
+/** `initialText` starts the message unless the user has already typed one. */
+export function useMessageDraft(subject: ChatSubject, initialText = "") {
+  const { drafts } = useEngine()
+  const key = `chat:${subject.id}`
+  const readDraft = useCallback(
+    () => drafts.readDraft(key, messageDraftSchema) ?? EMPTY_DRAFT,
+    [drafts, key]
+  )
+  const [draft, setDraft] = useState(() => {
+    const stored = readDraft()
+    return { ...stored, text: stored.text || initialText }
+  })
+
+  // A second screen on the same thread may have changed or sent the draft.
+  const hasBlurredRef = useRef(false)
+  useFocusEffect(
+    useCallback(() => {
+      if (hasBlurredRef.current) setDraft(readDraft())
+      return () => {
+        hasBlurredRef.current = true
+      }
+    }, [readDraft])
+  )
+
+  function updateDraft(changes: Partial<MessageDraft>): void {
+    const next = { ...draft, ...changes }
+    setDraft(next)
+    if (next.text === "" && next.photos.length === 0) drafts.clearDraft(key)
+    else drafts.saveDraft(key, next, subject.customerId)
+  }
+
+  return { ...draft, updateDraft }
+}
