@@ -93,3 +93,9 @@ CREATE TABLE addresses (
   UNIQUE (user_id, client_id)
 );
 CREATE UNIQUE INDEX addresses_one_default ON addresses (user_id) WHERE is_default;
+
+-- Deleted customers in commit order, so that a staff device can resume where it stopped.
+CREATE TABLE erasures (
+  position bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+  customer_id uuid NOT NULL UNIQUE REFERENCES users
+);

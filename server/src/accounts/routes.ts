@@ -6,6 +6,9 @@ import { createAddress } from "./addresses/createAddress"
 import { deleteAddress } from "./addresses/deleteAddress"
 import { selectAddresses } from "./addresses/queries"
 import { updateAddress } from "./addresses/updateAddress"
+import { deleteOwnAccount, eraseCustomer } from "./deletion/deleteAccount"
+import { listErasures } from "./deletion/listErasures"
+import { exportAccountData } from "./export/exportAccountData"
 import { confirmEmail, sendEmailCode } from "./profile/confirmEmail"
 import { getProfile } from "./profile/readProfile"
 import { updateProfile } from "./profile/updateProfile"
@@ -13,6 +16,8 @@ import { updateProfile } from "./profile/updateProfile"
 export const accountHandlers = {
   getMe: getProfile,
   updateMe: updateProfile,
+  deleteMe: deleteOwnAccount,
+  exportMyData: exportAccountData,
   sendEmailCode,
   confirmEmail,
   listSessions,
@@ -23,4 +28,6 @@ export const accountHandlers = {
   createAddress,
   updateAddress,
   deleteAddress,
+  eraseCustomer: (context, { params }) => eraseCustomer(context, params.id),
+  listErasures,
 } satisfies Partial<RouteHandlers>

@@ -7,6 +7,7 @@ import { onTestFinished } from "vitest"
 export async function startSmtpServer(options) {
   const mails = []
   const smtpServer = new SMTPServer({
+    logger: false,
     authOptional: true,
     allowInsecureAuth: true,
     disableReverseLookup: true,
