@@ -5,6 +5,7 @@ const BLOCK_GAP = 22
 const COLUMN_GAP = 12
 const ROW_PADDING = 6
 const LABEL_HEIGHT = 16
+const FACT_WIDTH = 132
 // Montserrat has no glyphs for emoji and control characters.
 const UNPRINTABLE_CHARACTERS =
   /(?![©®™\n])[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\p{Cc}\p{Cf}]|\ufe0f/gu
@@ -69,7 +70,7 @@ export class PdfWriter {
     const top = document.y
     let left = PAGE.margins.left
     for (const cell of cells) {
-      document.y = top + verticalPadding
+      document.y = top + verticalPadding + LINE_GAP / 2
       for (const { text, style } of cell.runs) {
         document.text(
           removeUnprintable(text),
@@ -111,27 +112,23 @@ export class PdfWriter {
     this.addText(text, "body")
   }
 
-  /** Writes `facts` in equal columns. */
+  /** Writes `facts` side by side. The first, which holds an address, gets a wider column. */
   addFacts(facts: Fact[]): void {
-    const width = PAGE.contentWidth / facts.length
     this.addSpace()
     this.addRow(
-      facts.map(({ label }) => ({
-        width,
-        runs: [{ text: label.toUpperCase(), style: "label" }],
-      }))
-    )
-    this.addRow(
-      facts.map(({ lines }) => ({
-        width,
-        runs: lines
-          .filter(Boolean)
-          .map((text, index) => ({
+      facts.map(({ label, lines }, factIndex) => ({
+        width:
+          factIndex === 0
+            ? PAGE.contentWidth - (facts.length - 1) * FACT_WIDTH
+            : FACT_WIDTH,
+        runs: [
+          { text: label.toUpperCase(), style: "label" },
+          ...lines.filter(Boolean).map((text, index): TextRun => ({
             text,
             style: index === 0 ? "strong" : "body",
           })),
-      })),
-      LINE_GAP
+        ],
+      }))
     )
   }
 
@@ -188,7 +185,7 @@ export class PdfWriter {
         PAGE.margins.left + indent,
         this.document.y,
         PAGE.contentWidth - indent,
-        totalHeight - LINE_GAP,
+        totalHeight,
         8
       )
       .fill(COLORS.accentTint)

@@ -25,14 +25,14 @@ function setUrgency({ id }, isUrgent) {
   return owner.call("setRequestUrgency", { params: { id }, body: { isUrgent } })
 }
 
-test("notes are listed oldest first with their authors", async () => {
+test("notes are listed newest first with their authors", async () => {
   const request = await createRequest(customer)
   await addNote(owner, request, "Pays late")
   await addNote(technician, request, "Bring the long ladder")
 
   expect((await getOfficeDetail(request)).notes).toMatchObject([
-    { authorName: "Giulia Rossi", text: "Pays late" },
     { authorName: "Marco Bianchi", text: "Bring the long ladder" },
+    { authorName: "Giulia Rossi", text: "Pays late" },
   ])
 })
 

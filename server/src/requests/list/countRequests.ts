@@ -7,8 +7,23 @@ import {
   type RequestFilter,
 } from "@fusewell/contract"
 import type { UserContext } from "../../context"
+import { createBatcher } from "../../db/batcher"
+import type { Database } from "../../db/database"
 import { listFilterStatuses } from "./filters"
 import { selectRequestCounts, type RequestCount } from "./queries"
+
+const countLoaders = new WeakMap<Database, () => Promise<RequestCount[]>>()
+
+/** Every staff device asks after each change, so concurrent calls share one scan. */
+function loadCounts({ db, clock }: UserContext): Promise<RequestCount[]> {
+  const loader =
+    countLoaders.get(db) ??
+    createBatcher<void, RequestCount[]>(() =>
+      selectRequestCounts(db, clock.now())
+    )
+  countLoaders.set(db, loader)
+  return loader()
+}
 
 function sumCounts(
   counts: RequestCount[],
@@ -33,10 +48,10 @@ function createRecord<Key extends string>(
 }
 
 export async function countRequests(
-  { db, now }: UserContext,
+  context: UserContext,
   { query }: ParsedRouteInput<"countRequests">
 ): Promise<RequestCounts> {
-  const counts = await selectRequestCounts(db, now)
+  const counts = await loadCounts(context)
   return {
     byStatus: createRecord(requestFilterSchema.options, (filter) =>
       sumCounts(counts, filter, query.area)

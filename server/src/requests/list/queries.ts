@@ -105,7 +105,10 @@ export function selectCustomerRequests(
   )
 }
 
-/** Reads one page of each status and area pair, so that a rare pair is as fast as a common one. */
+/**
+ * Reads one page of each status and area pair, so that a rare pair is as fast as a common one.
+ * `area` is matched as a range: with an equality, the planner may filter all of `requests_all`.
+ */
 export function selectRequestsByStatusAndArea(
   db: Queryable,
   criteria: ListCriteria
@@ -115,8 +118,9 @@ export function selectRequestsByStatusAndArea(
     buildPageSql(
       "staff",
       `SELECT page.* FROM unnest($5::text[]) pair_status, unnest($6::text[]) pair_area, LATERAL (
-         SELECT * FROM (${buildOrderedScan("requests", "status = pair_status AND area = pair_area")}) pair
-         ${LIST_ORDER} LIMIT $4
+         SELECT * FROM requests
+         WHERE status = pair_status AND area >= pair_area AND (area, priority, number) < (pair_area, $2, $3)
+         ORDER BY area DESC, priority DESC, number DESC LIMIT $4
        ) page`
     ),
     [

@@ -28,7 +28,7 @@ export function selectEarlierRequests(
 
 export function selectNotes(db: Queryable, requestId: string) {
   return db.query<PrivateNote>(
-    `SELECT ${NOTE_COLUMNS} FROM request_notes WHERE request_id = $1 ORDER BY position`,
+    `SELECT ${NOTE_COLUMNS} FROM request_notes WHERE request_id = $1 ORDER BY position DESC`,
     [requestId]
   )
 }

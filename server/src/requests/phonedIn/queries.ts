@@ -20,7 +20,7 @@ export function selectAccountByPhone(db: Queryable, phone: string) {
   )
 }
 
-/** Creates the account of `caller.phone`, or locks the existing one without changing it. */
+/** Creates the account of `caller.phone`, or locks the existing one and fills in a missing name. */
 export function upsertCallerAccount(
   tx: Transaction,
   newUserId: string,
@@ -30,7 +30,9 @@ export function upsertCallerAccount(
   return tx.queryOne<{ id: string; role: Role }>(
     `INSERT INTO users (id, phone, full_name, search_name, language, created_at)
      VALUES ($1, $2, $3, $4, $5, $6)
-     ON CONFLICT (phone) DO UPDATE SET role = users.role
+     ON CONFLICT (phone) DO UPDATE SET
+       full_name = coalesce(nullif(users.full_name, ''), excluded.full_name),
+       search_name = coalesce(nullif(users.search_name, ''), excluded.search_name)
      RETURNING id, role`,
     [
       newUserId,

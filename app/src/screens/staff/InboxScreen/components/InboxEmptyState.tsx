@@ -1,0 +1,49 @@
+//AUTO
+import type { InboxFilters } from "../useInboxFilters"
+
+interface InboxEmptyStateProps {
+  filters: InboxFilters
+  onAddRequest: () => void
+}
+
+export function InboxEmptyState({
+  filters,
+  onAddRequest,
+}: InboxEmptyStateProps) {
+  const { t } = useTranslation("office")
+  const { isSearching, status, area } = filters
+
+  function resetFilters() {
+    filters.setStatus("open")
+    filters.setArea(undefined)
+  }
+
+  if (isSearching) {
+    return (
+      <EmptyState
+        picture="search"
+        title={t("inbox.noMatch")}
+        message={t("inbox.noMatchHint")}
+      />
+    )
+  }
+  if (status === "open" && !area) {
+    return (
+      <EmptyState
+        picture="inbox"
+        title={t("inbox.empty")}
+        message={t("inbox.emptyHint")}
+        action={{ label: t("inbox.takeCall"), onPress: onAddRequest }}
+      />
+    )
+  }
+  return (
+    <EmptyState
+      picture="inbox"
+      title={t(
+        status === "needs_us" ? "inbox.nothingToAnswer" : "inbox.emptyFilter"
+      )}
+      action={{ label: t("inbox.showOpen"), onPress: resetFilters }}
+    />
+  )
+}

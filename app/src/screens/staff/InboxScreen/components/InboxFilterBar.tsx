@@ -1,0 +1,91 @@
+import {
+  OPEN_STATUSES,
+  CLOSED_STATUSES,
+  type RequestFilter,
+} from "@fusewell/contract"
+//AUTO
+import { useCountRequestsQuery } from "services/api/requestApi"
+import type { InboxFilters } from "../useInboxFilters"
+
+const BROWSING_FILTERS: RequestFilter[] = [
+  "open",
+  "needs_us",
+  ...OPEN_STATUSES,
+  ...CLOSED_STATUSES,
+]
+const SEARCH_FILTERS: RequestFilter[] = ["all", "open", "needs_us", "closed"]
+
+/** Holds the typed text itself, so that typing does not redraw the list. */
+export function InboxFilterBar({ filters }: { filters: InboxFilters }) {
+  const { t } = useTranslation(["office", "common"])
+  const { isSearching, setSearchQuery, status, setStatus, area, setArea } =
+    filters
+  const areaSheet = useDisclosure()
+  const { data: counts } = useCountRequestsQuery({ query: { status, area } })
+  const [searchText, setSearchText] = useState("")
+  const debouncedQuery = useDebouncedValue(searchText.trim())
+  useEffect(
+    () => setSearchQuery(debouncedQuery),
+    [debouncedQuery, setSearchQuery]
+  )
+
+  // The counts ignore the search, so they would contradict its results.
+  const visibleCounts = isSearching ? undefined : counts
+  const options = (isSearching ? SEARCH_FILTERS : BROWSING_FILTERS).map(
+    (value) => ({
+      value,
+      label: [t(`inbox.filters.${value}`), visibleCounts?.byStatus[value]]
+        .filter(Boolean)
+        .join(" "),
+    })
+  )
+
+  return (
+    <View className="gap-2 pb-2">
+      <SearchField
+        label={t("inbox.search")}
+        placeholder={t("inbox.searchPlaceholder")}
+        value={searchText}
+        onChangeText={setSearchText}
+        className="mx-4"
+        trailing={
+          <IconButton
+            icon={SlidersHorizontal}
+            size={18}
+            label={t("inbox.filterByArea")}
+            onPress={areaSheet.open}
+          />
+        }
+      />
+      <ChipGroup
+        key={String(isSearching)}
+        isScrollable
+        label={t("inbox.status")}
+        options={options}
+        value={status}
+        onChange={setStatus}
+      />
+      {area && (
+        <View className="flex-row items-center gap-2.5 pl-4 pr-2">
+          <AreaArt area={area} className="h-8 w-8" />
+          <Text weight="semibold" className="flex-1">
+            {t(`common:area.${area}`)}
+          </Text>
+          <IconButton
+            icon={X}
+            size={18}
+            label={t("inbox.showAllAreas")}
+            onPress={() => setArea(undefined)}
+          />
+        </View>
+      )}
+      <AreaFilterSheet
+        isOpen={areaSheet.isOpen}
+        onClose={areaSheet.close}
+        counts={visibleCounts?.byArea}
+        value={area}
+        onChange={setArea}
+      />
+    </View>
+  )
+}

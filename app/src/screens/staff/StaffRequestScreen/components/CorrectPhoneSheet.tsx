@@ -1,0 +1,69 @@
+import {
+  formatPhone,
+  parsePhone,
+  routes,
+  type RequestDetail,
+} from "@fusewell/contract"
+import { skipToken } from "@reduxjs/toolkit/query"
+//AUTO
+import {
+  useCorrectCustomerPhoneMutation,
+  useLookUpCustomerQuery,
+} from "services/api/officeApi"
+
+export function CorrectPhoneSheet({
+  request,
+  isOpen,
+  onClose,
+}: OverlayControlProps & { request: RequestDetail }) {
+  const { t } = useTranslation("office")
+  const { showToast } = useToast()
+  const [correctCustomerPhone] = useCorrectCustomerPhoneMutation()
+  const { control, handleSubmit } = useZodForm(
+    routes.correctCustomerPhone.body,
+    {
+      values: { phone: request.customer.phone ?? "" },
+    }
+  )
+  const phone = parsePhone(useWatch({ control, name: "phone" }))
+  const isOtherPhone = phone !== null && phone !== request.customer.phone
+  const knownCustomer = useLookUpCustomerQuery(
+    isOtherPhone ? { body: { phone } } : skipToken
+  ).currentData?.customer
+
+  const saveAction = useAsyncAction(
+    handleSubmit(async (body) => {
+      await correctCustomerPhone({ params: { id: request.id }, body }).unwrap()
+      onClose()
+      showToast({
+        title: t("correctPhone.saved"),
+        body: formatPhone(body.phone),
+      })
+    })
+  )
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t("correctPhone.action")}
+      footer={
+        <SubmitButton label={t("correctPhone.confirm")} action={saveAction} />
+      }
+    >
+      <FormPhoneField
+        control={control}
+        name="phone"
+        label={t("phonedIn.phone")}
+        hint={t("correctPhone.hint")}
+        autoComplete="off"
+      />
+      {knownCustomer && (
+        <Banner
+          tone="waiting"
+          message={t("correctPhone.moves", { name: knownCustomer.fullName })}
+        />
+      )}
+    </Sheet>
+  )
+}

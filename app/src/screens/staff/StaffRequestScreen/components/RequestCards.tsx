@@ -1,0 +1,48 @@
+import type { OfficeDetail } from "@fusewell/contract"
+import type { QueryState } from "components/QueryView/queryState"
+//AUTO
+import type { RequestActionProps } from "../useRequestDialogs"
+
+interface RequestCardsProps extends RequestActionProps {
+  officeQuery: QueryState<OfficeDetail>
+}
+
+export function RequestCards({
+  request,
+  officeQuery,
+  dialogs,
+}: RequestCardsProps) {
+  const office = officeQuery.currentData
+
+  return (
+    <>
+      <RequestProgress request={request} />
+      <View className="gap-3 px-4 pt-4">
+        {office?.undeliveredNotices.map((notice) => (
+          <UndeliveredNoticeBanner key={notice.id} notice={notice} />
+        ))}
+        <CustomerCard request={request} />
+        <ProblemCard request={request} />
+        <StaffQuotes request={request} />
+        <StaffAppointmentCard
+          request={request}
+          onOfferSlots={() => dialogs.openDialog("offerSlots")}
+        />
+        <QueryView
+          isCompact
+          query={officeQuery}
+          hasStaleNotice={false}
+          skeleton={<Skeleton className="h-20" />}
+        >
+          {({ notes, earlierRequests }) => (
+            <>
+              <PrivateNotes request={request} notes={notes} />
+              <EarlierJobs requests={earlierRequests} />
+            </>
+          )}
+        </QueryView>
+        <RequestHistory history={request.history} />
+      </View>
+    </>
+  )
+}

@@ -1,0 +1,73 @@
+import type { RouteInput } from "@fusewell/contract"
+//AUTO
+import { useSetRequestStatusMutation } from "services/api/requestApi"
+import type { RequestActionProps } from "../useRequestDialogs"
+
+export function RequestOverlays({
+  request,
+  dialogs: { getDialogProps },
+}: RequestActionProps) {
+  const { t } = useTranslation("office")
+  const withClientId = useClientId()
+  const [setRequestStatus] = useSetRequestStatusMutation()
+
+  function changeStatus(fields: RouteInput<"setRequestStatus">["body"]) {
+    return withClientId(fields, (body) =>
+      setRequestStatus({ params: { id: request.id }, body }).unwrap()
+    )
+  }
+
+  function getStatusDialogProps(
+    name: "start" | "complete" | "notCarriedOut" | "cancel"
+  ) {
+    return {
+      ...getDialogProps(name),
+      title: t(`${name}.title`),
+      message: t(`${name}.message`),
+      confirmLabel: t(`${name}.confirm`),
+    }
+  }
+
+  return (
+    <>
+      <OfferSlotsSheet request={request} {...getDialogProps("offerSlots")} />
+      <ConfirmDialog
+        {...getStatusDialogProps("start")}
+        onConfirm={() => changeStatus({ status: "in_progress" })}
+      />
+      <ConfirmDialog
+        {...getStatusDialogProps("complete")}
+        onConfirm={() => changeStatus({ status: "completed" })}
+      />
+      <ReasonSheet
+        {...getStatusDialogProps("notCarriedOut")}
+        quickReasons={[
+          t("reasons.withdrawn"),
+          t("reasons.beyondRepair"),
+          t("reasons.unreachable"),
+        ]}
+        onConfirm={(reason) =>
+          changeStatus({ status: "completed", isNotCarriedOut: true, reason })
+        }
+      />
+      <ReasonSheet
+        {...getStatusDialogProps("cancel")}
+        quickReasons={[
+          t("reasons.withdrawn"),
+          t("reasons.duplicate"),
+          t("reasons.outOfArea"),
+          t("reasons.unreachable"),
+        ]}
+        onConfirm={(reason) => changeStatus({ status: "cancelled", reason })}
+      />
+      <CorrectPhoneSheet
+        request={request}
+        {...getDialogProps("correctPhone")}
+      />
+      <EraseCustomerSheet
+        customer={request.customer}
+        {...getDialogProps("erase")}
+      />
+    </>
+  )
+}

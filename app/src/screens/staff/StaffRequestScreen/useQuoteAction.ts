@@ -1,0 +1,14 @@
+import type { RequestDetail } from "@fusewell/contract"
+import type { ButtonAction } from "components/Button/Button"
+//AUTO
+import { getNextQuoteKind } from "../SendQuoteScreen/quoteKind"
+
+/** Opens the quote form, under the name of what it would send. */
+export function useQuoteAction(request: RequestDetail): ButtonAction {
+  const { t } = useTranslation("office")
+  const navigation = useAppNavigation()
+  return {
+    label: t(`quote.kinds.${getNextQuoteKind(request)}`),
+    onPress: () => navigation.navigate("SendQuote", { requestId: request.id }),
+  }
+}
