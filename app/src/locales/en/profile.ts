@@ -120,14 +120,15 @@ export const profile = {
       content: "Your photos and the text of your chats",
       requests:
         "Requests that aren't completed. Upcoming visits are cancelled.",
-      staffIdentity: "Your name, number, e-mail and working hours",
+      staffIdentity: "Your number, e-mail, working hours and time off",
       access: "Your access to the firm's requests and chats",
       device: "Calendar reminders and everything saved on this phone",
     },
     kept: {
       customer:
         "Completed jobs stay in our books with their number, type, dates, amounts and technician, and nothing about you.",
-      staff: "The jobs that you worked on stay in the firm's records.",
+      staff:
+        "The jobs that you worked on and the messages that you wrote stay in the firm's records, with your name.",
     },
     confirmLabel: "Type {{word}} to confirm",
     confirm: "Delete my account",

@@ -127,14 +127,15 @@ export const profile: Translation<"profile"> = {
       content: "Le tue foto e il testo delle tue chat",
       requests:
         "Le richieste non completate. Le visite in programma vengono annullate.",
-      staffIdentity: "Nome, numero, e-mail e orari di lavoro",
+      staffIdentity: "Numero, e-mail, orari di lavoro e assenze",
       access: "Il tuo accesso alle richieste e alle chat dell'azienda",
       device: "I promemoria e tutto ciò che è salvato su questo telefono",
     },
     kept: {
       customer:
         "I lavori completati restano nei nostri registri con numero, tipo, date, importi e tecnico, senza nulla che ti riguardi.",
-      staff: "I lavori che hai seguito restano nei registri dell'azienda.",
+      staff:
+        "I lavori che hai seguito e i messaggi che hai scritto restano nei registri dell'azienda, con il tuo nome.",
     },
     confirmLabel: "Scrivi {{word}} per confermare",
     confirm: "Elimina il mio account",

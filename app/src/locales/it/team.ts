@@ -5,6 +5,7 @@ export const team: Translation<"team"> = {
   memberCount_one: "{{count}} persona",
   memberCount_other: "{{count}} persone",
   office: "Ufficio",
+  allTrades: "Tutti i settori",
   nobodyOnCall:
     "Nessuno è reperibile: le emergenze arrivano prima al titolare.",
   trade: {
@@ -27,7 +28,7 @@ export const team: Translation<"team"> = {
     backToTeam: "Vai alla squadra",
     trades: "Settori",
     tradesHint:
-      "Le visite vengono proposte in base al settore. Per chi lavora in ufficio non sceglierne nessuno.",
+      "Servono a proporre le visite. Chi lavora in ufficio non ne ha.",
     duties: "Incarichi",
     onCall: "Reperibile",
     onCallHint: "Riceve subito le emergenze, di giorno e di notte.",

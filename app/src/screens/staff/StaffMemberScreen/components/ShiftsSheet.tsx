@@ -141,7 +141,7 @@ export function ShiftsSheet({
           {WEEKDAYS.filter((day) => day !== weekday).map((day) => (
             <Chip
               key={day}
-              label={formatWeekday(day, "weekdayShort")}
+              label={formatWeekday(day, "weekdayShort").slice(0, 2)}
               aria-label={formatWeekday(day)}
               isSelected={weekdays.includes(day)}
               onPress={() => toggleWeekday(day)}

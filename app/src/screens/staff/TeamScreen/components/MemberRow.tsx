@@ -1,4 +1,4 @@
-import type { StaffMember } from "@fusewell/contract"
+import { tradeSchema, type StaffMember } from "@fusewell/contract"
 import { Avatar } from "components/Avatar/Avatar"
 import { ListRow } from "components/ListRow/ListRow"
 import { useAppNavigation } from "navigation/useAppNavigation"
@@ -7,8 +7,11 @@ import { useTranslation } from "react-i18next"
 export function MemberRow({ member }: { member: StaffMember }) {
   const { t } = useTranslation("team")
   const navigation = useAppNavigation()
-  const trades =
-    member.trades.map((trade) => t(`trade.${trade}`)).join(", ") || t("office")
+  const tradeNames = member.trades.map((trade) => t(`trade.${trade}`))
+  const hasAllTrades = tradeNames.length === tradeSchema.options.length
+  const trades = hasAllTrades
+    ? t("allTrades")
+    : tradeNames.join(", ") || t("office")
   return (
     <ListRow
       leading={<Avatar name={member.fullName} />}
