@@ -69,8 +69,12 @@ test("the browser's offline state closes an open socket", async ({
   await expect.poll(() => socketState.jsonValue()).toEqual({ closeCode: 1006 })
 })
 
-test("a stored file opens after an offline restart", async ({ openPhone }) => {
-  const phone = await openPhone()
+test("a stored file opens after an offline restart", async ({
+  openPhone,
+  customer,
+}) => {
+  const phone = await openPhone({ user: customer })
+  await phone.page.getByRole("tab", { name: "Home" }).waitFor()
   await downloadFirm(phone)
 
   await phone.setOnline(false)

@@ -30,7 +30,10 @@ export function Workbench({ phones }: { phones: WorkbenchPhone[] }) {
       style={{ gridTemplateColumns: `1fr ${PANEL_WIDTH}px` }}
     >
       <main>
-        <div className="stage" style={{ ...STAGE, scale }}>
+        <div
+          className="stage"
+          style={{ ...STAGE, transform: `scale(${scale})` }}
+        >
           {phones.map((phone) => (
             <PhoneFrame key={phone.role} phone={phone} />
           ))}
