@@ -1,10 +1,13 @@
+import {
+  DeletionConfirmField,
+  isDeletionConfirmed,
+} from "components/DeletionConfirmField/DeletionConfirmField"
 import { FormScreen } from "components/FormScreen/FormScreen"
 import { Header } from "components/Header/Header"
 import { IconNote } from "components/IconNote/IconNote"
 import { Section } from "components/Section/Section"
 import { SubmitButton } from "components/SubmitButton/SubmitButton"
 import { Text } from "components/Text/Text"
-import { TextField } from "components/TextField/TextField"
 import { useAsyncAction } from "hooks/useAsyncAction"
 import { useCurrentUser } from "hooks/useCurrentUser"
 import { useSession } from "hooks/useSession"
@@ -12,9 +15,6 @@ import Archive from "lucide-react-native/icons/archive"
 import X from "lucide-react-native/icons/x"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-
-/** The same in every language. */
-const CONFIRMATION_WORD = "DELETE"
 
 const REMOVED_DATA_BY_ROLE = {
   customer: ["identity", "content", "requests", "device"],
@@ -26,7 +26,6 @@ export function DeleteAccountScreen() {
   const { role } = useCurrentUser()
   const deletion = useAsyncAction(useSession().deleteAccount)
   const [confirmation, setConfirmation] = useState("")
-  const isConfirmed = confirmation.trim().toUpperCase() === CONFIRMATION_WORD
 
   return (
     <FormScreen
@@ -37,7 +36,7 @@ export function DeleteAccountScreen() {
           label={t("deletion.confirm")}
           offlineMessage={t("deletion.offline")}
           action={deletion}
-          disabled={!isConfirmed}
+          disabled={!isDeletionConfirmed(confirmation)}
         />
       }
     >
@@ -56,14 +55,9 @@ export function DeleteAccountScreen() {
           text={t(`deletion.kept.${role}`)}
         />
       </Section>
-      <TextField
-        label={t("deletion.confirmLabel", { word: CONFIRMATION_WORD })}
+      <DeletionConfirmField
         value={confirmation}
         onChangeText={setConfirmation}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        className="pt-2"
       />
     </FormScreen>
   )

@@ -8,12 +8,22 @@ import {
 } from "@fusewell/contract"
 import { skipToken } from "@reduxjs/toolkit/query"
 import { EMPTY_ADDRESS } from "components/AddressFields/AddressFields"
+import { useZodForm } from "hooks/useZodForm"
+import { useEffect, useState } from "react"
+import { useTranslation } from "react-i18next"
 import { useLookUpCustomerQuery } from "services/api/officeApi"
 import * as z from "zod"
-//AUTO
 
 const callSchema = requestFieldsSchema
-  .pick({ type: true, area: true, siteType: true, title: true, description: true, isUrgent: true, preferredWindows: true })
+  .pick({
+    type: true,
+    area: true,
+    siteType: true,
+    title: true,
+    description: true,
+    isUrgent: true,
+    preferredWindows: true,
+  })
   .extend({ phone: phoneSchema })
 
 /** A field that a known customer's data replaces is hidden, so it is not validated. */
@@ -35,22 +45,28 @@ export function usePhonedInForm() {
   // Null chooses the typed address; any unknown id falls back to the default one.
   const [chosenAddressId, chooseAddressId] = useState<string | null>()
   const savedAddress =
-    chosenAddressId === null ? undefined : (savedAddresses.find(({ id }) => id === chosenAddressId) ?? savedAddresses[0])
+    chosenAddressId === null
+      ? undefined
+      : (savedAddresses.find(({ id }) => id === chosenAddressId) ??
+        savedAddresses[0])
 
-  const form = useZodForm(createFormSchema(knownName !== "", savedAddress !== undefined), {
-    defaultValues: {
-      phone: "",
-      fullName: "",
-      address: { ...EMPTY_ADDRESS, label: t("address.defaultLabel") },
-      type: "intervention",
-      area: "electrical",
-      siteType: "residential",
-      title: "",
-      description: "",
-      isUrgent: false,
-      preferredWindows: [],
-    },
-  })
+  const form = useZodForm(
+    createFormSchema(knownName !== "", savedAddress !== undefined),
+    {
+      defaultValues: {
+        phone: "",
+        fullName: "",
+        address: { ...EMPTY_ADDRESS, label: t("address.defaultLabel") },
+        type: "intervention",
+        area: "electrical",
+        siteType: "residential",
+        title: "",
+        description: "",
+        isUrgent: false,
+        preferredWindows: [],
+      },
+    }
+  )
 
   const { subscribe } = form
   useEffect(
@@ -60,13 +76,22 @@ export function usePhonedInForm() {
         callback({ name, values }) {
           if (name === "phone") setPhone(parsePhone(values.phone))
           // An address typed before the caller is recognized must not give way to a saved one.
-          if (name === "address.line" && values.address.line !== "") chooseAddressId(null)
+          if (name === "address.line" && values.address.line !== "")
+            chooseAddressId(null)
         },
       }),
     [subscribe]
   )
 
-  return { form, phone, lookup, knownName, savedAddresses, savedAddress, chooseAddressId }
+  return {
+    form,
+    phone,
+    lookup,
+    knownName,
+    savedAddresses,
+    savedAddress,
+    chooseAddressId,
+  }
 }
 
 export type PhonedInForm = ReturnType<typeof usePhonedInForm>

@@ -1,5 +1,11 @@
 import type { Firm, RequestDetail } from "@fusewell/contract"
-//AUTO
+import { useDraft } from "hooks/useDraft"
+import { useFirmClock } from "hooks/useFirmClock"
+import { useFormat } from "hooks/useFormat"
+import { useZodForm } from "hooks/useZodForm"
+import { useEffect, useMemo, useState } from "react"
+import { useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
 import {
   createQuoteForm,
   quoteValuesSchema,

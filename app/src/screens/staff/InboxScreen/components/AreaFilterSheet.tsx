@@ -1,5 +1,10 @@
 import { AREAS, type Area } from "@fusewell/contract"
-//AUTO
+import { AreaArt } from "components/AreaArt/AreaArt"
+import { OptionRow } from "components/OptionRow/OptionRow"
+import type { OverlayControlProps } from "components/Overlay/Overlay"
+import { Sheet } from "components/Sheet/Sheet"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 interface AreaFilterSheetProps extends OverlayControlProps {
   counts: Record<Area, number> | undefined

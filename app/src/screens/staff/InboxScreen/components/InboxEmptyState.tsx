@@ -1,4 +1,5 @@
-//AUTO
+import { EmptyState } from "components/EmptyState/EmptyState"
+import { useTranslation } from "react-i18next"
 import type { InboxFilters } from "../useInboxFilters"
 
 interface InboxEmptyStateProps {

@@ -3,9 +3,21 @@ import {
   CLOSED_STATUSES,
   type RequestFilter,
 } from "@fusewell/contract"
-//AUTO
+import { AreaArt } from "components/AreaArt/AreaArt"
+import { ChipGroup } from "components/ChipGroup/ChipGroup"
+import { IconButton } from "components/IconButton/IconButton"
+import { SearchField } from "components/SearchField/SearchField"
+import { Text } from "components/Text/Text"
+import { useDebouncedValue } from "hooks/useDebouncedValue"
+import { useDisclosure } from "hooks/useDisclosure"
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
+import X from "lucide-react-native/icons/x"
+import { useEffect, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { useCountRequestsQuery } from "services/api/requestApi"
 import type { InboxFilters } from "../useInboxFilters"
+import { AreaFilterSheet } from "./AreaFilterSheet"
 
 const BROWSING_FILTERS: RequestFilter[] = [
   "open",

@@ -1,4 +1,9 @@
-//AUTO
+import { AddressFields } from "components/AddressFields/AddressFields"
+import { Card } from "components/Card/Card"
+import { OptionRow } from "components/OptionRow/OptionRow"
+import MapPin from "lucide-react-native/icons/map-pin"
+import Plus from "lucide-react-native/icons/plus"
+import { useTranslation } from "react-i18next"
 import type { PhonedInForm } from "../usePhonedInForm"
 
 export function CallerAddress({ call }: { call: PhonedInForm }) {

@@ -1,5 +1,13 @@
 import { LIMITS } from "@fusewell/contract"
-//AUTO
+import { Avatar } from "components/Avatar/Avatar"
+import { Card } from "components/Card/Card"
+import { ErrorBanner } from "components/ErrorBanner/ErrorBanner"
+import { FormPhoneField } from "components/FormPhoneField/FormPhoneField"
+import { FormTextField } from "components/FormTextField/FormTextField"
+import { StatusLine } from "components/StatusLine/StatusLine"
+import { Text } from "components/Text/Text"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import type { PhonedInForm } from "../usePhonedInForm"
 
 export function CallerFields({ call }: { call: PhonedInForm }) {

@@ -1,5 +1,7 @@
 import { parseAmount } from "@fusewell/contract"
-//AUTO
+import { Chip } from "components/Chip/Chip"
+import { ChipRow } from "components/ChipRow/ChipRow"
+import { useFormState, useWatch } from "react-hook-form"
 import type { QuoteEditor } from "../useQuoteEditor"
 
 interface AmountChoicesProps {

@@ -1,5 +1,8 @@
-//AUTO
+import { FormTextField } from "components/FormTextField/FormTextField"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { useQuoteTotals, type QuoteEditor } from "../useQuoteEditor"
+import { AmountChoices } from "./AmountChoices"
 
 export function AmountField({ editor }: { editor: QuoteEditor }) {
   const { t } = useTranslation("office")

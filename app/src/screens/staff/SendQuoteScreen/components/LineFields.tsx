@@ -3,9 +3,17 @@ import {
   LIMITS,
   type QuoteLine,
 } from "@fusewell/contract"
-//AUTO
+import { Button } from "components/Button/Button"
+import { Card } from "components/Card/Card"
+import { FormTextField } from "components/FormTextField/FormTextField"
+import { Text } from "components/Text/Text"
+import { useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import type { LineValues } from "../quoteForm"
+import { AmountChoices } from "./AmountChoices"
 import type { LineProps } from "./LineRow"
+import { LineSuggestions } from "./LineSuggestions"
 
 export function LineFields({
   editor,

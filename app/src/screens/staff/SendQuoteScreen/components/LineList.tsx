@@ -1,7 +1,16 @@
 import { LIMITS } from "@fusewell/contract"
-//AUTO
+import { Button } from "components/Button/Button"
+import { FieldError } from "components/FieldError/FieldError"
+import Plus from "lucide-react-native/icons/plus"
+import { useState } from "react"
+import { useFieldArray, useFormState } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { isBlankLine } from "../quoteForm"
 import type { QuoteEditor } from "../useQuoteEditor"
+import { LineFields } from "./LineFields"
+import { LineRow } from "./LineRow"
+import { LineTotals } from "./LineTotals"
 
 /** The line being edited and the invalid ones show their fields; the others are one row each. */
 export function LineList({ editor }: { editor: QuoteEditor }) {

@@ -1,5 +1,12 @@
 import { calculateLineNetCents } from "@fusewell/contract"
-//AUTO
+import { Card } from "components/Card/Card"
+import { Icon } from "components/Icon/Icon"
+import { Text } from "components/Text/Text"
+import { Touchable } from "components/Touchable/Touchable"
+import { useFormat } from "hooks/useFormat"
+import Pencil from "lucide-react-native/icons/pencil"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import type { QuoteEditor } from "../useQuoteEditor"
 
 export interface LineProps {

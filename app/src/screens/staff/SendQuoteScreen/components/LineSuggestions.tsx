@@ -1,5 +1,9 @@
 import { LIMITS, type QuoteLine } from "@fusewell/contract"
-//AUTO
+import { Text } from "components/Text/Text"
+import { Touchable } from "components/Touchable/Touchable"
+import { useDebouncedValue } from "hooks/useDebouncedValue"
+import { useTranslation } from "react-i18next"
+import { ScrollView } from "react-native"
 import { useSuggestQuoteLinesQuery } from "services/api/quoteApi"
 import type { QuoteEditor } from "../useQuoteEditor"
 

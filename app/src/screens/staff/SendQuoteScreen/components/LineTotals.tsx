@@ -1,4 +1,7 @@
-//AUTO
+import { Text } from "components/Text/Text"
+import { useFormat } from "hooks/useFormat"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { useQuoteTotals, type QuoteEditor } from "../useQuoteEditor"
 
 const ROW_CLASS_NAME =

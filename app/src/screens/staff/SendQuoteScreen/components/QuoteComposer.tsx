@@ -1,8 +1,22 @@
 import { LIMITS, type Firm, type RequestDetail } from "@fusewell/contract"
-//AUTO
+import { AreaArt } from "components/AreaArt/AreaArt"
+import { Banner } from "components/Banner/Banner"
+import { FormScreen } from "components/FormScreen/FormScreen"
+import { FormTextField } from "components/FormTextField/FormTextField"
+import { Header } from "components/Header/Header"
+import { SegmentedControl } from "components/SegmentedControl/SegmentedControl"
+import { Text } from "components/Text/Text"
+import { useState } from "react"
+import { useController } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { quoteValuesSchema } from "../quoteForm"
 import { getNextQuoteKind } from "../quoteKind"
 import { useQuoteEditor } from "../useQuoteEditor"
+import { AmountField } from "./AmountField"
+import { LineList } from "./LineList"
+import { SendQuoteButton } from "./SendQuoteButton"
+import { ValidityField } from "./ValidityField"
 
 interface QuoteComposerProps {
   request: RequestDetail

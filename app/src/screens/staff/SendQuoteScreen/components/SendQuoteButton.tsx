@@ -1,4 +1,9 @@
-//AUTO
+import { SubmitButton } from "components/SubmitButton/SubmitButton"
+import { useAsyncAction } from "hooks/useAsyncAction"
+import { useClientId } from "hooks/useClientId"
+import { useToast } from "hooks/useToast"
+import { useAppNavigation } from "navigation/useAppNavigation"
+import { useTranslation } from "react-i18next"
 import { useSendQuoteMutation } from "services/api/quoteApi"
 import { useQuoteTotals, type QuoteEditor } from "../useQuoteEditor"
 

@@ -1,5 +1,14 @@
 import { DEFAULT_QUOTE_VALIDITY_DAYS } from "@fusewell/contract"
-//AUTO
+import { Card } from "components/Card/Card"
+import { MenuRow } from "components/MenuRow/MenuRow"
+import { MonthCalendar } from "components/MonthCalendar/MonthCalendar"
+import { Sheet } from "components/Sheet/Sheet"
+import { useDisclosure } from "hooks/useDisclosure"
+import { useFirmClock } from "hooks/useFirmClock"
+import { useFormat } from "hooks/useFormat"
+import CalendarClock from "lucide-react-native/icons/calendar-clock"
+import { useController } from "react-hook-form"
+import { useTranslation } from "react-i18next"
 import { addDays } from "utils/wallTime"
 import type { QuoteEditor } from "../useQuoteEditor"
 
