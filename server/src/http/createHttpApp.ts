@@ -15,7 +15,7 @@ import { bindRoutes } from "./bindRoutes"
 import { createErrorHandler } from "./errorHandler"
 import type { RouteHandlers } from "./handlers"
 
-const handlers = {
+const handlers: RouteHandlers = {
   ...authHandlers,
   ...accountHandlers,
   ...firmHandlers,
@@ -25,7 +25,7 @@ const handlers = {
   ...quoteHandlers,
   ...schedulingHandlers,
   ...chatHandlers,
-} as Partial<RouteHandlers> as RouteHandlers
+}
 
 /** An empty parameter, as in `?status=&q=boiler`, counts as absent. */
 function parseQueryString(queryString: string | null): Record<string, string> {
