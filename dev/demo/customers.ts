@@ -1,6 +1,6 @@
 import type { SiteType } from "@fusewell/contract"
 
-export interface DemoAddress {
+interface DemoAddress {
   label: string
   line: string
   city: string
@@ -14,6 +14,10 @@ export interface DemoCustomer {
   siteType?: SiteType
   /** The first is the default. */
   addresses: DemoAddress[]
+}
+
+function createHome(line: string, city: string): DemoAddress {
+  return { label: "Home", line, city }
 }
 
 export const CUSTOMERS = {
@@ -34,18 +38,18 @@ export const CUSTOMERS = {
   paolo: {
     fullName: "Paolo Conti",
     phone: "+393335550111",
-    addresses: [{ label: "Home", line: "Via Marconi 52", city: "Casalecchio" }],
+    addresses: [createHome("Via Marconi 52", "Casalecchio")],
   },
   elena: {
     fullName: "Elena Serra",
     phone: "+393335550112",
     email: "elena.serra@example.com",
-    addresses: [{ label: "Home", line: "Via dei Colli 7", city: "Imola" }],
+    addresses: [createHome("Via dei Colli 7", "Imola")],
   },
   luca: {
     fullName: "Luca Greco",
     phone: "+393335550113",
-    addresses: [{ label: "Home", line: "Via Murri 103", city: "Bologna" }],
+    addresses: [createHome("Via Murri 103", "Bologna")],
   },
   bakery: {
     fullName: "Forno Aurora",
@@ -63,14 +67,12 @@ export const CUSTOMERS = {
   nicolo: {
     fullName: "Nicolò D’Angelo",
     phone: "+393335550115",
-    addresses: [{ label: "Home", line: "Via Emilia 214", city: "San Lazzaro" }],
+    addresses: [createHome("Via Emilia 214", "San Lazzaro")],
   },
   marta: {
     fullName: "Marta Venturi",
     phone: "+393335550116",
-    addresses: [
-      { label: "Home", line: "Via del Pratello 26", city: "Bologna" },
-    ],
+    addresses: [createHome("Via del Pratello 26", "Bologna")],
   },
   workshop: {
     fullName: "Officina Zanetti",
@@ -88,12 +90,12 @@ export const CUSTOMERS = {
   giorgio: {
     fullName: "Giorgio Mazza",
     phone: "+393335550118",
-    addresses: [{ label: "Home", line: "Via Appia 61", city: "Imola" }],
+    addresses: [createHome("Via Appia 61", "Imola")],
   },
   fatima: {
     fullName: "Fatima El Idrissi",
     phone: "+393335550119",
-    addresses: [{ label: "Home", line: "Via Ferrarese 90", city: "Bologna" }],
+    addresses: [createHome("Via Ferrarese 90", "Bologna")],
   },
   hotel: {
     fullName: "Albergo Due Portici",
@@ -111,9 +113,7 @@ export const CUSTOMERS = {
   irene: {
     fullName: "Irene Baldi",
     phone: "+393335550121",
-    addresses: [
-      { label: "Home", line: "Via Porrettana 19", city: "Casalecchio" },
-    ],
+    addresses: [createHome("Via Porrettana 19", "Casalecchio")],
   },
 } satisfies Record<string, DemoCustomer>
 
