@@ -27,7 +27,9 @@ function removeFormatPattern({
 }: {
   jsonSchema: z.core.JSONSchema.BaseSchema
 }) {
-  if (jsonSchema.format) delete jsonSchema.pattern
+  if (!jsonSchema.format) return
+  delete jsonSchema.pattern
+  delete jsonSchema.allOf
 }
 
 function convertSchema(schema: z.ZodType, io: "input" | "output") {

@@ -6,7 +6,7 @@ import {
   requestEventDetailsSchema,
   requestEventKindSchema,
 } from "./schemas/history"
-import { areaSchema, idSchema, roleSchema } from "./values/common"
+import { areaSchema, idSchema, roleSchema, tokenSchema } from "./values/common"
 import { createTextSchema } from "./values/text"
 import { instantSchema } from "./values/time"
 
@@ -18,7 +18,7 @@ export const CLOSE_CODE_UNAUTHENTICATED = 4401
 export const clientFrameSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("ping") }),
   /** Keeps the socket open past the expiry of the token that opened it. */
-  z.object({ type: z.literal("token:renew"), token: z.string().max(1000) }),
+  z.object({ type: z.literal("token:renew"), token: tokenSchema }),
   z
     .object({
       type: z.literal("message:send"),

@@ -1,6 +1,6 @@
 import * as z from "zod"
 import { LIMITS } from "../limits"
-import { languageSchema } from "../values/common"
+import { languageSchema, tokenSchema } from "../values/common"
 import { phoneSchema } from "../values/phone"
 import { createLineSchema } from "../values/text"
 import { userSchema } from "./accounts"
@@ -32,7 +32,7 @@ export const verifyCodeSchema = z.object({
 })
 
 export const refreshTokenBodySchema = z.object({
-  refreshToken: z.string().min(1).max(200),
+  refreshToken: tokenSchema,
 })
 
 export const tokenPairSchema = z.object({

@@ -8,6 +8,11 @@ export const idParamsSchema = z.object({ id: idSchema })
 /** Idempotency key: a repeat by the same user returns the first result. */
 export const clientIdSchema = idSchema.optional()
 
+export const tokenSchema = z
+  .string()
+  .max(1000)
+  .regex(/^[\w.-]+$/)
+
 export const reasonSchema = createTextSchema(LIMITS.reason).default("")
 
 export const photoIdsSchema = z
