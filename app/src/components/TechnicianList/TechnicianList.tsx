@@ -1,0 +1,106 @@
+import { SectionLabel } from "components/SectionLabel/SectionLabel"
+import { SelectionMark } from "components/SelectionMark/SelectionMark"
+import { Text } from "components/Text/Text"
+import { Touchable } from "components/Touchable/Touchable"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { MAX_CHROME_FONT_SCALE } from "theme/typography"
+import {
+  getVisibleSpan,
+  type Span,
+  type TechnicianDay,
+} from "utils/technicianDay"
+import { toClockTime } from "utils/wallTime"
+import { DayBar } from "./DayBar"
+import { useAvailability } from "./useAvailability"
+
+interface TechnicianListProps {
+  days: TechnicianDay[]
+  /** The request and time being planned. */
+  requestId: string
+  span: Span
+  value: string | undefined
+  onChange: (technicianId: string) => void
+}
+
+/** Picks a technician, showing each one's day beside the time being planned. */
+export function TechnicianList({
+  days,
+  requestId,
+  span,
+  value,
+  onChange,
+}: TechnicianListProps) {
+  const { t } = useTranslation("agenda")
+  const describeAvailability = useAvailability(requestId, span)
+  const visibleSpan = getVisibleSpan([
+    span,
+    ...days.flatMap(({ shifts, visits }) => [...shifts, ...visits]),
+  ])
+  const { startMin, endMin } = visibleSpan
+
+  return (
+    <View>
+      <View className="flex-row items-center gap-2.5 pr-8">
+        <SectionLabel
+          label={t("availability.label")}
+          className="min-w-[88px]"
+        />
+        <View aria-hidden className="flex-1 flex-row justify-between">
+          {[startMin, (startMin + endMin) / 2, endMin].map((minute) => (
+            <Text
+              key={minute}
+              variant="caption"
+              tone="secondary"
+              allowFontScaling={false}
+            >
+              {toClockTime(minute)}
+            </Text>
+          ))}
+        </View>
+      </View>
+      <View role="radiogroup" aria-label={t("availability.label")}>
+        {days.map((day) => {
+          const { tone, label, summary } = describeAvailability(day)
+          const isSelected = day.technicianId === value
+          return (
+            <Touchable
+              key={day.technicianId}
+              role="radio"
+              aria-label={`${day.fullName}, ${label}. ${summary}`}
+              aria-checked={isSelected}
+              onPress={() => onChange(day.technicianId)}
+              className="min-h-11 flex-row items-center gap-2.5 py-1"
+            >
+              <View className="w-[88px]">
+                <Text
+                  variant="compact"
+                  weight="semibold"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                >
+                  {day.shortName}
+                </Text>
+                <Text
+                  variant="caption"
+                  weight="semibold"
+                  tone={tone}
+                  maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                >
+                  {label}
+                </Text>
+              </View>
+              <DayBar
+                day={day}
+                requestId={requestId}
+                visibleSpan={visibleSpan}
+                span={span}
+              />
+              <SelectionMark isSelected={isSelected} />
+            </Touchable>
+          )
+        })}
+      </View>
+    </View>
+  )
+}
