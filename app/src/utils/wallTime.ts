@@ -5,6 +5,13 @@
 
 const MINUTE_MS = 60_000
 const DAY_MS = 86_400_000
+const QUARTER_HOUR_MIN = 15
+
+/** `end` is exclusive. */
+export interface Period {
+  start: string
+  end: string
+}
 
 export function getWallDate(time: string): string {
   return time.slice(0, 10)
@@ -98,4 +105,22 @@ export function getMonthStart(date: string, monthOffset = 0): string {
   const monthStart = toUtcMidnight(date)
   monthStart.setUTCMonth(monthStart.getUTCMonth() + monthOffset, 1)
   return getWallDate(monthStart.toISOString())
+}
+
+/** Returns the first quarter hour after `time`. */
+export function getNextQuarterHour(time: string): string {
+  const elapsedMin = toMinuteOfDay(getClockTime(time)) % QUARTER_HOUR_MIN
+  return addMinutes(time, QUARTER_HOUR_MIN - elapsedMin)
+}
+
+/** All times must carry an offset. */
+export function findOverlapping<Item extends Period>(
+  items: Item[],
+  period: Period
+): Item[] {
+  return items.filter(
+    ({ start, end }) =>
+      Date.parse(start) < Date.parse(period.end) &&
+      Date.parse(period.start) < Date.parse(end)
+  )
 }

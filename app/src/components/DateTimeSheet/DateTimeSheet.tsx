@@ -11,15 +11,13 @@ import { useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import {
   addDays,
-  addMinutes,
   getClockTime,
+  getNextQuarterHour,
   getWallDate,
   joinWallTime,
-  toMinuteOfDay,
 } from "utils/wallTime"
 
 const DEFAULT_CLOCK_TIME = "09:00"
-const STEP_MIN = 15
 
 interface DateTimeSheetProps extends OverlayControlProps {
   title: string
@@ -48,10 +46,7 @@ export function DateTimeSheet({
   const { now, today } = useFirmClock()
   const [pickedTime, setPickedTime] = useState<string | null>(null)
 
-  const earliestTime = addMinutes(
-    now,
-    STEP_MIN - (toMinuteOfDay(getClockTime(now)) % STEP_MIN)
-  )
+  const earliestTime = getNextQuarterHour(now)
   const requestedTime =
     pickedTime ??
     initialValue ??

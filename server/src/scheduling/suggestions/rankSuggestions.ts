@@ -61,7 +61,7 @@ const RULES = {
       repeatedDate: 0,
       outsidePreferredWindows: OUTSIDE_WINDOWS_PENALTY,
       otherTown: 1,
-      repeatedDayPart: 3,
+      repeatedDayPart: 5,
     },
   },
   routine: {

@@ -4,16 +4,11 @@ import {
   getClockTime,
   getWallDate,
   joinWallTime,
+  type Period,
 } from "utils/wallTime"
 import type { Shift } from "./weeklyHours"
 
 const MIDNIGHT = "00:00"
-
-/** `end` is exclusive. */
-interface Period {
-  start: string
-  end: string
-}
 
 export interface DateRange {
   firstDate: string
@@ -57,16 +52,4 @@ export function describePeriod(
   const endText =
     getWallDate(end) === firstDate ? getClockTime(end) : formatDayTime(end)
   return `${formatDayTime(start)} – ${endText}`
-}
-
-/** All times must carry an offset. */
-export function findOverlapping<Visit extends Period>(
-  visits: Visit[],
-  period: Period
-): Visit[] {
-  return visits.filter(
-    ({ start, end }) =>
-      Date.parse(start) < Date.parse(period.end) &&
-      Date.parse(period.start) < Date.parse(end)
-  )
 }
