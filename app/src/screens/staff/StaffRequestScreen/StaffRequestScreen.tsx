@@ -1,5 +1,67 @@
-import { Screen } from "components/Screen/Screen"
+import { Header } from "components/Header/Header"
+import { QueryView } from "components/QueryView/QueryView"
+import { RequestSkeleton } from "components/RequestSkeleton/RequestSkeleton"
+import { ScrollScreen } from "components/ScrollScreen/ScrollScreen"
+import { useRequestWording } from "hooks/useRequestWording"
+import type { ScreenProps } from "navigation/types"
+import { useTranslation } from "react-i18next"
+import { isGoneError } from "services/api/ApiError"
+import { useGetOfficeDetailQuery } from "services/api/officeApi"
+import { useGetRequestQuery } from "services/api/requestApi"
+import { NextStepButton } from "./components/NextStepButton"
+import { RequestCards } from "./components/RequestCards"
+import { RequestMenu } from "./components/RequestMenu"
+import { RequestOverlays } from "./components/RequestOverlays"
+import { useMarkSeen } from "./useMarkSeen"
+import { useRequestDialogs } from "./useRequestDialogs"
 
-export function StaffRequestScreen() {
-  return <Screen />
+export function StaffRequestScreen({ route }: ScreenProps<"RequestDetail">) {
+  const { t } = useTranslation("requests")
+  const { localizeName } = useRequestWording()
+  const params = { id: route.params.requestId }
+  const query = useGetRequestQuery({ params })
+  const officeQuery = useGetOfficeDetailQuery({ params })
+  const request = isGoneError(query.error) ? undefined : query.currentData
+  const dialogs = useRequestDialogs()
+  useMarkSeen(request)
+
+  return (
+    <ScrollScreen
+      key={params.id}
+      isGrouped
+      contentClassName="pb-4"
+      header={
+        <Header
+          title={
+            request
+              ? t("title", { number: request.number })
+              : t("detail.untitled")
+          }
+          subtitle={request && localizeName(request.customerName)}
+          action={
+            request && <RequestMenu request={request} dialogs={dialogs} />
+          }
+        />
+      }
+      footer={
+        request &&
+        request.nextStep !== "none" && (
+          <NextStepButton request={request} dialogs={dialogs} />
+        )
+      }
+    >
+      <QueryView query={query} skeleton={<RequestSkeleton />}>
+        {(loadedRequest) => (
+          <>
+            <RequestCards
+              request={loadedRequest}
+              officeQuery={officeQuery}
+              dialogs={dialogs}
+            />
+            <RequestOverlays request={loadedRequest} dialogs={dialogs} />
+          </>
+        )}
+      </QueryView>
+    </ScrollScreen>
+  )
 }

@@ -1,5 +1,6 @@
 import type { RequestDetail } from "@fusewell/contract"
-//AUTO
+import { useIsOnline } from "hooks/useIsOnline"
+import { useEffect } from "react"
 import { useMarkRequestSeenMutation } from "services/api/officeApi"
 
 /** Tells the customer and the team that someone has opened `request`. */

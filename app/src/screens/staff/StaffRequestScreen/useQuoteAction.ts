@@ -1,6 +1,7 @@
 import type { RequestDetail } from "@fusewell/contract"
 import type { ButtonAction } from "components/Button/Button"
-//AUTO
+import { useAppNavigation } from "navigation/useAppNavigation"
+import { useTranslation } from "react-i18next"
 import { getNextQuoteKind } from "../SendQuoteScreen/quoteKind"
 
 /** Opens the quote form, under the name of what it would send. */

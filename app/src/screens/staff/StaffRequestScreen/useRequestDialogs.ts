@@ -1,5 +1,6 @@
 import type { RequestDetail } from "@fusewell/contract"
-//AUTO
+import type { OverlayControlProps } from "components/Overlay/Overlay"
+import { useState } from "react"
 
 export type DialogName =
   | "menu"

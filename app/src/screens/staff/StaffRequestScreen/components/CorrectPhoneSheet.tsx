@@ -5,7 +5,16 @@ import {
   type RequestDetail,
 } from "@fusewell/contract"
 import { skipToken } from "@reduxjs/toolkit/query"
-//AUTO
+import { Banner } from "components/Banner/Banner"
+import { FormPhoneField } from "components/FormPhoneField/FormPhoneField"
+import type { OverlayControlProps } from "components/Overlay/Overlay"
+import { Sheet } from "components/Sheet/Sheet"
+import { SubmitButton } from "components/SubmitButton/SubmitButton"
+import { useAsyncAction } from "hooks/useAsyncAction"
+import { useToast } from "hooks/useToast"
+import { useZodForm } from "hooks/useZodForm"
+import { useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
 import {
   useCorrectCustomerPhoneMutation,
   useLookUpCustomerQuery,

@@ -1,5 +1,11 @@
 import type { RequestSummary } from "@fusewell/contract"
-//AUTO
+import { Button } from "components/Button/Button"
+import { Card } from "components/Card/Card"
+import { RequestRow } from "components/RequestRow/RequestRow"
+import { SectionLabel } from "components/SectionLabel/SectionLabel"
+import { useDisclosure } from "hooks/useDisclosure"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 const COLLAPSED_ROW_COUNT = 3
 

@@ -3,7 +3,18 @@ import {
   DeletionConfirmField,
   isDeletionConfirmed,
 } from "components/DeletionConfirmField/DeletionConfirmField"
-//AUTO
+import { IconNote } from "components/IconNote/IconNote"
+import type { OverlayControlProps } from "components/Overlay/Overlay"
+import { Sheet } from "components/Sheet/Sheet"
+import { SubmitButton } from "components/SubmitButton/SubmitButton"
+import { Text } from "components/Text/Text"
+import { useAsyncAction } from "hooks/useAsyncAction"
+import { useToast } from "hooks/useToast"
+import Archive from "lucide-react-native/icons/archive"
+import X from "lucide-react-native/icons/x"
+import { useAppNavigation } from "navigation/useAppNavigation"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
 import { useEraseCustomerMutation } from "services/api/accountApi"
 
 export function EraseCustomerSheet({

@@ -1,4 +1,8 @@
-//AUTO
+import { Button } from "components/Button/Button"
+import CalendarDays from "lucide-react-native/icons/calendar-days"
+import MessageCircle from "lucide-react-native/icons/message-circle"
+import { useAppNavigation } from "navigation/useAppNavigation"
+import { useTranslation } from "react-i18next"
 import { findConfirmedVisit } from "utils/scheduling"
 import { useQuoteAction } from "../useQuoteAction"
 import type { RequestActionProps } from "../useRequestDialogs"

@@ -1,7 +1,18 @@
 import type { OfficeDetail } from "@fusewell/contract"
+import { CustomerCard } from "components/CustomerCard/CustomerCard"
+import { PrivateNotes } from "components/PrivateNotes/PrivateNotes"
+import { ProblemCard } from "components/ProblemCard/ProblemCard"
 import type { QueryState } from "components/QueryView/queryState"
-//AUTO
+import { QueryView } from "components/QueryView/QueryView"
+import { RequestHistory } from "components/RequestHistory/RequestHistory"
+import { RequestProgress } from "components/RequestProgress/RequestProgress"
+import { Skeleton } from "components/Skeleton/Skeleton"
+import { StaffAppointmentCard } from "components/StaffAppointmentCard/StaffAppointmentCard"
+import { View } from "react-native"
 import type { RequestActionProps } from "../useRequestDialogs"
+import { EarlierJobs } from "./EarlierJobs"
+import { StaffQuotes } from "./StaffQuotes"
+import { UndeliveredNoticeBanner } from "./UndeliveredNoticeBanner"
 
 interface RequestCardsProps extends RequestActionProps {
   officeQuery: QueryState<OfficeDetail>

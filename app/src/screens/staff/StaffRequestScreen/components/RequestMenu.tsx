@@ -3,8 +3,21 @@ import {
   ActionSheet,
   type SheetAction,
 } from "components/ActionSheet/ActionSheet"
+import { IconButton } from "components/IconButton/IconButton"
+import { useCurrentUser } from "hooks/useCurrentUser"
+import { useToast } from "hooks/useToast"
 import type { LucideIcon } from "lucide-react-native"
-//AUTO
+import Ban from "lucide-react-native/icons/ban"
+import CircleCheck from "lucide-react-native/icons/circle-check"
+import CircleX from "lucide-react-native/icons/circle-x"
+import Ellipsis from "lucide-react-native/icons/ellipsis"
+import FileText from "lucide-react-native/icons/file-text"
+import Flag from "lucide-react-native/icons/flag"
+import FlagOff from "lucide-react-native/icons/flag-off"
+import Phone from "lucide-react-native/icons/phone"
+import Play from "lucide-react-native/icons/play"
+import UserX from "lucide-react-native/icons/user-x"
+import { useTranslation } from "react-i18next"
 import { useSetRequestUrgencyMutation } from "services/api/officeApi"
 import { canMarkUrgent } from "utils/requestTiming"
 import { useQuoteAction } from "../useQuoteAction"

@@ -1,7 +1,13 @@
 import type { RouteInput } from "@fusewell/contract"
-//AUTO
+import { ConfirmDialog } from "components/ConfirmDialog/ConfirmDialog"
+import { OfferSlotsSheet } from "components/OfferSlotsSheet/OfferSlotsSheet"
+import { ReasonSheet } from "components/ReasonSheet/ReasonSheet"
+import { useClientId } from "hooks/useClientId"
+import { useTranslation } from "react-i18next"
 import { useSetRequestStatusMutation } from "services/api/requestApi"
 import type { RequestActionProps } from "../useRequestDialogs"
+import { CorrectPhoneSheet } from "./CorrectPhoneSheet"
+import { EraseCustomerSheet } from "./EraseCustomerSheet"
 
 export function RequestOverlays({
   request,

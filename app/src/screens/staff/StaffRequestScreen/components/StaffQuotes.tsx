@@ -3,7 +3,16 @@ import {
   type Quote,
   type RequestDetail,
 } from "@fusewell/contract"
-//AUTO
+import { Button } from "components/Button/Button"
+import { Card } from "components/Card/Card"
+import { ConfirmDialog } from "components/ConfirmDialog/ConfirmDialog"
+import { QuoteList } from "components/QuoteList/QuoteList"
+import { SectionLabel } from "components/SectionLabel/SectionLabel"
+import { Text } from "components/Text/Text"
+import { useFormat } from "hooks/useFormat"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { useAcceptQuoteByPhoneMutation } from "services/api/quoteApi"
 import type { QuoteState } from "utils/quotes"
 import { useQuoteAction } from "../useQuoteAction"

@@ -1,5 +1,7 @@
 import type { UndeliveredNotice } from "@fusewell/contract"
-//AUTO
+import { Banner } from "components/Banner/Banner"
+import { useFormat } from "hooks/useFormat"
+import { useTranslation } from "react-i18next"
 
 export function UndeliveredNoticeBanner({
   notice,
