@@ -218,3 +218,17 @@ test("a setup retried after a lost reply saves one address, as last typed", asyn
   const { items } = await customer.call("listAddresses")
   expect(items).toMatchObject([{ city: "Imola", isDefault: true }])
 })
+
+test("a setup that fails after saving the address keeps the typed name", async ({
+  server,
+  openPhone,
+}) => {
+  const { page } = await openPhone()
+  await signInByPhone(page, server, PHONE_NUMBER)
+  await fillFields(page, SETUP_FIELDS)
+  await page.route("**/me", (route) => route.abort())
+  await pressButton(page, "Save and continue")
+
+  await expect(page.getByRole("alert")).toContainText("We couldn't connect")
+  await expect(getField(page, "Full name")).toHaveValue("Anna Ferri")
+})

@@ -35,13 +35,16 @@ export function CodeField({ value, onChange, error }: CodeFieldProps) {
           value={value}
           onChangeText={(text) =>
             onChange(
-              formatWithMask({ text: extractCode(text), mask: CODE_MASK })
-                .unmasked
+              formatWithMask({
+                text: extractCode(text, value),
+                mask: CODE_MASK,
+              }).unmasked
             )
           }
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          className="absolute inset-0 opacity-[0.02]"
+          // The text lies left of the boxes, so that a tap puts the caret at its end.
+          className="absolute inset-y-0 -left-32 right-0 opacity-[0.02]"
         />
         <View
           aria-hidden

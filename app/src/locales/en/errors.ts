@@ -34,7 +34,7 @@ const messagesByCode: Record<ErrorCode | "network_error", string> = {
   payload_too_large: "That's too large to send.",
   rate_limited: "Too many attempts. Wait a little and try again.",
   resend_too_soon: "We've just sent a code. Wait a moment before asking again.",
-  sign_in_locked: "Too many wrong codes. Sign-in is locked for 15 minutes.",
+  sign_in_locked: "Too many wrong codes. Try again in 15 minutes.",
   internal_error: "Something went wrong on our side. Try again.",
   delivery_failed: "We couldn't send the code. Try again shortly, or call us.",
   service_unavailable:

@@ -37,7 +37,7 @@ export const errors: Translation<"errors"> = {
   rate_limited: "Troppi tentativi. Aspetta un po' e riprova.",
   resend_too_soon:
     "Abbiamo appena inviato un codice. Aspetta un attimo prima di richiederlo.",
-  sign_in_locked: "Troppi codici errati. L'accesso è bloccato per 15 minuti.",
+  sign_in_locked: "Troppi codici errati. Riprova tra 15 minuti.",
   internal_error: "Qualcosa è andato storto da parte nostra. Riprova.",
   delivery_failed:
     "Non siamo riusciti a inviare il codice. Riprova tra poco o chiamaci.",

@@ -1,5 +1,6 @@
 import type { StaffMember } from "@fusewell/contract"
 import { TradeChips } from "components/TradeChips/TradeChips"
+import { useCurrentUser } from "hooks/useCurrentUser"
 import { useToast } from "hooks/useToast"
 import { View } from "react-native"
 import { useMemberUpdates } from "../useMemberUpdates"
@@ -17,6 +18,7 @@ export function MemberDetails({
   const { showError } = useToast()
   const updates = useMemberUpdates(savedMember)
   const { member, updateMember } = updates
+  const isCurrentUser = useCurrentUser().id === member.id
   return (
     <View className="gap-6 px-6 pt-5">
       <MemberIdentity {...updates} />
@@ -28,7 +30,7 @@ export function MemberDetails({
       <WeeklyHoursSection {...updates} />
       <View>
         <DutiesSection {...updates} />
-        <RemoveMemberRow member={member} />
+        {!isCurrentUser && <RemoveMemberRow member={member} />}
       </View>
     </View>
   )
