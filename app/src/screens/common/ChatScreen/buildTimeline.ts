@@ -60,10 +60,17 @@ function toChatMessage(item: OutboxItemOf<"message">, user: User): ChatMessage {
   }
 }
 
-/** Events from before the loaded messages wait for their page. */
-function listVisibleEvents({ messages, events }: TimelineSource) {
+/** Returns the time of the oldest loaded message, or 0 when the whole thread is loaded. */
+function getLoadedFromMs(messages: Message[]): number {
   const oldest = messages.at(-1)
-  const fromMs = oldest && oldest.sequence > 1 ? Date.parse(oldest.sentAt) : 0
+  return oldest && oldest.sequence > 1 ? Date.parse(oldest.sentAt) : 0
+}
+
+function getDayEndMs(timeMs: number): number {
+  return new Date(timeMs).setHours(24, 0, 0, 0)
+}
+
+function listVisibleEvents(events: RequestEvent[], fromMs: number) {
   return events.filter(
     ({ kind, createdAt }) =>
       !HIDDEN_EVENT_KINDS.includes(kind) && Date.parse(createdAt) >= fromMs
@@ -82,15 +89,16 @@ function listUnsentMessages({ messages, outboxItems, user }: TimelineSource) {
 /** Returns the chat's rows, oldest first: messages and events by time, then unsent messages. */
 export function buildTimeline(source: TimelineSource): TimelineRow[] {
   const rows: TimelineRow[] = []
-  const remainingEvents = listVisibleEvents(source)
-  let dayEndMs = 0
+  const loadedFromMs = getLoadedFromMs(source.messages)
+  const remainingEvents = listVisibleEvents(source.events, loadedFromMs)
+  // A partly loaded day has no label: the first row anchors the scroll position and must not move.
+  let dayEndMs = getDayEndMs(loadedFromMs)
   let runStartMs = 0
 
   function addDayLabel(timeMs: number): void {
     if (timeMs < dayEndMs) return
-    dayEndMs = new Date(timeMs).setHours(24, 0, 0, 0)
-    // Keyed by its first row: a label that an older page moves must not anchor the scroll position.
-    rows.push({ kind: "day", key: `day:${timeMs}`, timeMs })
+    dayEndMs = getDayEndMs(timeMs)
+    rows.push({ kind: "day", key: `day:${dayEndMs}`, timeMs })
   }
 
   function addEventsUntil(timeMs: number): void {
