@@ -7,6 +7,7 @@ import { Card } from "components/Card/Card"
 import { Icon } from "components/Icon/Icon"
 import { SectionLabel } from "components/SectionLabel/SectionLabel"
 import { Text } from "components/Text/Text"
+import { TimeChangeReason } from "components/TimeChangeReason/TimeChangeReason"
 import { Touchable } from "components/Touchable/Touchable"
 import { VisitChanges } from "components/VisitChanges/VisitChanges"
 import { VisitSummary } from "components/VisitSummary/VisitSummary"
@@ -15,7 +16,6 @@ import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { useAppNavigation } from "navigation/useAppNavigation"
 import { useTranslation } from "react-i18next"
 import { findConfirmedVisit, isWaitingForQuote } from "utils/scheduling"
-import { CustomerReply } from "./components/CustomerReply"
 import { OpenOffer } from "./components/OpenOffer"
 import { PlanningButtons } from "./components/PlanningButtons"
 
@@ -66,7 +66,7 @@ export function StaffAppointmentCard({
           {t(isWaitingForQuote(request) ? "card.waitsForQuote" : "card.none")}
         </Text>
       )}
-      {isOpen && <CustomerReply request={request} />}
+      {isOpen && <TimeChangeReason request={request} />}
       {confirmedVisit && <VisitChanges appointment={confirmedVisit} />}
       {request.hasOpenOffer && <OpenOffer slots={request.slots} />}
       <PlanningButtons request={request} onOfferSlots={onOfferSlots} />

@@ -1,5 +1,4 @@
 import type { Appointment } from "@fusewell/contract"
-import { ActionTiles } from "components/ActionTiles/ActionTiles"
 import { Button } from "components/Button/Button"
 import { OfflineNotice } from "components/OfflineNotice/OfflineNotice"
 import { ReasonSheet } from "components/ReasonSheet/ReasonSheet"
@@ -17,6 +16,7 @@ import {
   useRescheduleAppointmentMutation,
 } from "services/api/schedulingApi"
 import { getFirstName } from "utils/names"
+import { ActionTiles } from "./components/ActionTiles"
 import { ReassignSheet } from "./components/ReassignSheet"
 
 const CANCEL_REASONS = ["customer", "technician", "parts"] as const

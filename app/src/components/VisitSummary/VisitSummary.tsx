@@ -7,7 +7,7 @@ import { View } from "react-native"
 
 interface VisitSummaryProps {
   appointment: Appointment
-  status: Status
+  status?: Status
 }
 
 /** A visit's day, time, technician and status. */
@@ -25,7 +25,7 @@ export function VisitSummary({ appointment, status }: VisitSummaryProps) {
         <Text variant="detail" tone="secondary">
           {`${formatDay(start, { style: "dayMonth" })} · ${technicianName}`}
         </Text>
-        <StatusLine {...status} />
+        {status && <StatusLine {...status} />}
       </View>
     </View>
   )

@@ -6,6 +6,7 @@ import {
   type Signature,
 } from "@fusewell/contract"
 import type { UserContext } from "../../context"
+import { createFormats } from "../../documents/formats"
 import type { Fact, PdfWriter } from "../../documents/PdfWriter"
 import { renderPdf } from "../../documents/renderPdf"
 import { COLORS, PAGE } from "../../documents/style"
@@ -26,12 +27,12 @@ const SIGNATURE_HEIGHT = SIGNATURE_SCALE * SIGNATURE_CANVAS.height
 const SIGNER_NAME_HEIGHT = 24
 
 function listFacts(
-  { actor: { language }, firm: { timeZone } }: UserContext,
+  { actor: { language }, firm }: UserContext,
   appointment: Appointment
 ): Fact[] {
   const t = getTranslator(language, "workReport")
-  const { request, technicianName, outcome } = appointment
-  const start = new Date(appointment.start)
+  const { request, technicianName, outcome, start } = appointment
+  const { formatDate } = createFormats(language, firm.currency)
   return [
     {
       label: t("customer"),
@@ -43,14 +44,7 @@ function listFacts(
     },
     {
       label: t("visit"),
-      lines: [
-        start.toLocaleDateString(language, { dateStyle: "long", timeZone }),
-        start.toLocaleTimeString(language, {
-          timeStyle: "short",
-          hourCycle: "h23",
-          timeZone,
-        }),
-      ],
+      lines: [formatDate(start.slice(0, 10)), start.slice(11, 16)],
     },
     {
       label: t("technician"),

@@ -4,7 +4,7 @@ import MessageSquareQuote from "lucide-react-native/icons/message-square-quote"
 import { useTranslation } from "react-i18next"
 
 /** Shows why the customer wants other times, until staff have answered. */
-export function CustomerReply({ request }: { request: RequestDetail }) {
+export function TimeChangeReason({ request }: { request: RequestDetail }) {
   const { t } = useTranslation("agenda")
   const event = request.history
     .filter(

@@ -1,0 +1,86 @@
+import {
+  visitOutcomeSchema,
+  workReportInputSchema,
+  type Appointment,
+} from "@fusewell/contract"
+import { useDraft } from "hooks/useDraft"
+import { useOutboxItems } from "hooks/useOutbox"
+import { useSendVisitUpdate } from "hooks/useSendVisitUpdate"
+import { useZodForm } from "hooks/useZodForm"
+import { useAppNavigation } from "navigation/useAppNavigation"
+import { useEffect, useRef } from "react"
+import type { OutboxItemOf } from "services/outbox/outboxItem"
+import { localPhotoSchema } from "services/photos/localPhoto"
+import * as z from "zod"
+
+const formSchema = workReportInputSchema
+  .omit({ photoIds: true })
+  .extend({ outcome: visitOutcomeSchema, photos: z.array(localPhotoSchema) })
+const draftSchema = formSchema.extend({
+  workDone: z.string().optional(),
+  parts: z.string().optional(),
+})
+
+type FormValues = z.input<typeof formSchema>
+
+const EMPTY_VALUES: FormValues = {
+  outcome: "done",
+  workDone: "",
+  parts: "",
+  photos: [],
+  signature: null,
+}
+
+function getQueuedValues(item: OutboxItemOf<"visit"> | undefined): FormValues {
+  if (item?.update.action !== "finish") return EMPTY_VALUES
+  return {
+    ...item.update.report,
+    outcome: item.update.outcome,
+    photos: item.photos,
+  }
+}
+
+/** The form starts from its draft, or from a report that the server refused, which sending replaces. */
+export function useFinishForm(appointment: Appointment) {
+  const navigation = useAppNavigation()
+  const sendVisitUpdate = useSendVisitUpdate(appointment)
+  const isSentRef = useRef(false)
+  const [queuedItem] = useOutboxItems(
+    "visit",
+    ({ appointmentId, update }) =>
+      appointmentId === appointment.id && update.action === "finish"
+  )
+  const { initialDraft, saveDraft, clearDraft } = useDraft(
+    `workReport:${appointment.id}`,
+    draftSchema,
+    appointment.request.customerId
+  )
+  const form = useZodForm(formSchema, {
+    defaultValues: initialDraft ?? getQueuedValues(queuedItem),
+  })
+  const { subscribe } = form
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          if (!isSentRef.current) saveDraft(values)
+        },
+      }),
+    [subscribe, saveDraft]
+  )
+
+  const finishVisit = form.handleSubmit(({ outcome, photos, ...report }) => {
+    if (isSentRef.current) return
+    sendVisitUpdate(
+      { action: "finish", outcome, report },
+      { photos, clientId: queuedItem?.clientId }
+    )
+    isSentRef.current = true
+    clearDraft()
+    navigation.goBack()
+  })
+
+  return { control: form.control, finishVisit }
+}
