@@ -1,5 +1,5 @@
 import { LIMITS } from "@fusewell/contract"
-import clsx from "clsx"
+import { clsx } from "clsx"
 import { RemovablePhoto } from "components/AttachedPhoto/RemovablePhoto"
 import { Icon } from "components/Icon/Icon"
 import { PhotoAccessHint } from "components/PhotoSourceSheet/PhotoAccessHint"

@@ -1,4 +1,4 @@
-import clsx from "clsx"
+import { clsx } from "clsx"
 import { Icon } from "components/Icon/Icon"
 import ImageOff from "lucide-react-native/icons/image-off"
 import type { ReactNode } from "react"

@@ -5,13 +5,20 @@ import { Touchable } from "components/Touchable/Touchable"
 import { View } from "react-native"
 import { MAX_CHROME_FONT_SCALE } from "theme/typography"
 
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /** Sizes each segment to its label, for a control beside a title. */
+  isCompact?: boolean
+  className?: string
+}
+
 export function SegmentedControl<Value extends string>({
   label,
   options,
   value,
   onChange,
+  isCompact = false,
   className,
-}: ChoiceProps<Value> & { className?: string }) {
+}: SegmentedControlProps<Value>) {
   return (
     <View
       role="radiogroup"
@@ -28,7 +35,8 @@ export function SegmentedControl<Value extends string>({
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
             className={clsx(
-              "min-h-11 flex-1 justify-center rounded-lg px-2 py-1",
+              "min-h-11 justify-center rounded-lg px-2 py-1",
+              isCompact ? "min-w-[72px]" : "flex-1",
               isSelected ? "bg-inverse" : "bg-fill-strong",
               option.disabled && "opacity-40"
             )}

@@ -1,4 +1,4 @@
-import clsx from "clsx"
+import { clsx } from "clsx"
 import { Button } from "components/Button/Button"
 import { Icon } from "components/Icon/Icon"
 import type { QueryState } from "components/QueryView/queryState"

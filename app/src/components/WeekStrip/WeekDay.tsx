@@ -1,4 +1,4 @@
-import clsx from "clsx"
+import { clsx } from "clsx"
 import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
 import { useFormat } from "hooks/useFormat"

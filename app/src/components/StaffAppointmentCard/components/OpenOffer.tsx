@@ -1,5 +1,5 @@
 import type { Slot } from "@fusewell/contract"
-import clsx from "clsx"
+import { clsx } from "clsx"
 import { StatusLine } from "components/StatusLine/StatusLine"
 import { Text } from "components/Text/Text"
 import { useFormat } from "hooks/useFormat"

@@ -1,5 +1,5 @@
 import { countCharacters, createTextSchema, LIMITS } from "@fusewell/contract"
-import clsx from "clsx"
+import { clsx } from "clsx"
 import { RemovablePhoto } from "components/AttachedPhoto/RemovablePhoto"
 import { FieldError } from "components/FieldError/FieldError"
 import { Icon } from "components/Icon/Icon"

@@ -1,4 +1,4 @@
-import clsx from "clsx"
+import { clsx } from "clsx"
 import { AttachedPhoto } from "components/AttachedPhoto/AttachedPhoto"
 import { RemotePhoto } from "components/RemotePhoto/RemotePhoto"
 import { Text } from "components/Text/Text"

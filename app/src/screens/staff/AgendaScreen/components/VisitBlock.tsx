@@ -1,4 +1,4 @@
-import clsx from "clsx"
+import { clsx } from "clsx"
 import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
 import { MAX_CHROME_FONT_SCALE, TYPE_SCALE } from "theme/typography"
