@@ -1,7 +1,6 @@
 import type { Firm } from "@fusewell/contract"
 import type { Database } from "../db/database"
 import { ApiError } from "../http/ApiError"
-import { DEFAULT_DUTIES } from "../staff/defaultDuties"
 import { getCountryDefaults } from "./countryDefaults"
 import { insertFirm } from "./queries"
 import { setOwner } from "./setOwner"

@@ -3,6 +3,7 @@ import type { ServerContext } from "../../context"
 import type { FirmRecord } from "../../firm/queries"
 import { ApiError } from "../../http/ApiError"
 import { getTranslator } from "../../locales/i18n"
+import { composeMail } from "../../senders/composeMail"
 import type { Mail, MailSender, TextMessage } from "../../senders/types"
 import { CODE_LIFETIME_MIN } from "./sendCode"
 
@@ -41,13 +42,17 @@ export function composeCodeMail(
   { to, code, language, firm }: CodeMessageFields
 ): Mail {
   const t = getTranslator(language, "auth")
-  return {
+  return composeMail(firm, {
     to,
+    language,
     subject: t(`${template}.subject`, { firmName: firm.name }),
-    text: [
-      t(`${template}.instruction`),
-      code,
-      t("mailFootnote", { minutes: CODE_LIFETIME_MIN }),
-    ].join("\n\n"),
-  }
+    blocks: [
+      { style: "body", text: t(`${template}.instruction`) },
+      { style: "highlight", text: code },
+      {
+        style: "footnote",
+        text: t("mailFootnote", { minutes: CODE_LIFETIME_MIN }),
+      },
+    ],
+  })
 }
