@@ -39,7 +39,7 @@ export function MenuRow({
         <Text
           variant="detail"
           tone="secondary"
-          className="max-w-[45%] text-right"
+          className="max-w-[40%] text-right"
         >
           {value}
         </Text>

@@ -3,7 +3,6 @@ import { ErrorBanner } from "components/ErrorBanner/ErrorBanner"
 import { OfflineNotice } from "components/OfflineNotice/OfflineNotice"
 import type { useAsyncAction } from "hooks/useAsyncAction"
 import { useIsOnline } from "hooks/useIsOnline"
-import { useTranslation } from "react-i18next"
 
 interface SubmitButtonProps {
   label: string
@@ -19,7 +18,6 @@ export function SubmitButton({
   disabled = false,
   offlineMessage,
 }: SubmitButtonProps) {
-  const { t } = useTranslation()
   const isOnline = useIsOnline()
   return (
     <>

@@ -36,7 +36,7 @@ export function PhoneSignInScreen() {
 
   return (
     <FormScreen
-      contentClassName="gap-6 px-6 pb-3 pt-6"
+      contentClassName="gap-5 px-6 pb-3 pt-4"
       caretMargin={CARET_MARGIN}
     >
       <Logo size="large" />
@@ -48,7 +48,7 @@ export function PhoneSignInScreen() {
       )}
       <View className="flex-row gap-2.5">
         {PICTURED_AREAS.map((area) => (
-          <AreaArt key={area} area={area} className="aspect-[0.95] flex-1" />
+          <AreaArt key={area} area={area} className="aspect-square flex-1" />
         ))}
       </View>
       <View className="gap-3">
