@@ -2,7 +2,6 @@ import { describe, expect, test } from "vitest"
 import {
   createPeriod,
   describePeriod,
-  findOverlapping,
   selectRangeDate,
 } from "screens/staff/StaffMemberScreen/timeOff"
 import {
@@ -11,6 +10,7 @@ import {
   suggestNextShift,
 } from "screens/staff/StaffMemberScreen/weeklyHours"
 import { createFormatter } from "utils/formatter"
+import { findOverlapping } from "utils/wallTime"
 
 describe("weekly hours", () => {
   const morning = { start: "08:00", end: "12:00" }
