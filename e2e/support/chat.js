@@ -1,25 +1,14 @@
 import { randomUUID } from "node:crypto"
-import { on } from "node:events"
-import { WebSocket } from "ws"
+import { sendMessage } from "../../server/src/chat/messages/sendMessage"
+import { createUserContext } from "../../server/src/context"
 
-/** Sends `texts` to the thread as `user`, in order, and resolves after the last ack. */
-export async function sendMessages(server, user, threadId, texts) {
-  const token = await user.getAccessToken()
-  const socket = new WebSocket(`${server.url}/ws?token=${token}`)
-  const unsentTexts = [...texts]
-  for await (const [data] of on(socket, "message")) {
-    const { type, code } = JSON.parse(data)
-    if (code) throw new Error(`The server refused a message with ${code}`)
-    if (type !== "ready" && type !== "message:ack") continue
-    if (unsentTexts.length === 0) break
-    const fields = {
-      clientId: randomUUID(),
-      threadId,
-      text: unsentTexts.shift(),
-    }
-    socket.send(JSON.stringify({ type: "message:send", ...fields }))
+export async function sendMessages({ context }, user, threadId, texts) {
+  const accessToken = await user.getAccessToken()
+  const actor = await context.authenticator.authenticate(accessToken)
+  const userContext = await createUserContext(context, actor)
+  for (const text of texts) {
+    await sendMessage(userContext, { clientId: randomUUID(), threadId, text })
   }
-  socket.close()
 }
 
 export async function openChat(page, rowName) {

@@ -3,17 +3,22 @@ import { useTranslation } from "react-i18next"
 import { getFirstName } from "utils/names"
 import { useCurrentUser } from "./useCurrentUser"
 
-type Sender = Pick<Message, "senderId" | "senderName">
+type Sender = Pick<Message, "senderId" | "senderName" | "senderRole">
 type Content = Pick<Message, "text" | "photoId">
 
 export function useMessageWording() {
   const { t } = useTranslation(["chat", "common"])
   const user = useCurrentUser()
 
-  function describeSender({ senderId, senderName }: Sender): string {
+  function describeSender({
+    senderId,
+    senderName,
+    senderRole,
+  }: Sender): string {
     if (senderId === user.id) return t("list.you")
     if (senderName === DELETED_USER_NAME) return t("common:deletedUser")
-    return getFirstName(senderName)
+    // A customer's name may be that of a business.
+    return senderRole === "staff" ? getFirstName(senderName) : senderName
   }
 
   /** The message on one line. */
@@ -21,8 +26,12 @@ export function useMessageWording() {
     return text.replace(/\s+/g, " ") || t(photoId ? "photo" : "removedMessage")
   }
 
+  /** Names the sender, unless that is the customer whose name titles the chat. */
   function describeMessage(message: Sender & Content): string {
-    return `${describeSender(message)}: ${describeContent(message)}`
+    const content = describeContent(message)
+    if (user.role === "staff" && message.senderRole === "customer")
+      return content
+    return `${describeSender(message)}: ${content}`
   }
 
   return { describeSender, describeContent, describeMessage }

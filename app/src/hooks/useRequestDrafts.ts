@@ -7,7 +7,7 @@ import * as z from "zod"
 import { useEngine } from "./useEngine"
 
 const KEY_PREFIX = "request:"
-const storedDraftSchema = z.object({
+export const storedDraftSchema = z.object({
   draft: requestDraftSchema,
   savedAtMs: z.number(),
 })

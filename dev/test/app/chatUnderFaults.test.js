@@ -31,6 +31,7 @@ async function startServerPair() {
     ...LIFTED_LIMIT_SETTINGS,
     TOKEN_SECRET,
     DATABASE_URL: setupServer.databaseUrl,
+    DATABASE_POOL_SIZE: "4",
     PHOTO_DIR: setupServer.photoDirectory,
     SMS_GATEWAY_URL: gateway.url,
   }

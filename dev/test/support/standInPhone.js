@@ -27,8 +27,9 @@ export const ANNA = createUser("Anna Ferri", "+393331234567")
 export const PAOLO = createUser("Paolo Conti", "+393337654321")
 
 /** Checks the bearer token and answers `GET /me`. Every other route is unavailable. */
-function createProfileAdapter(authBackend) {
+function createProfileAdapter(authBackend, connectivity) {
   return async (config) => {
+    if (!connectivity.isOnline) throw new AxiosError("Network Error")
     const accessToken = config.headers.Authorization?.split(" ")[1]
     const user = authBackend.findUser(accessToken)
     if (user && config.url === "/me") return { status: 200, data: user, config }
@@ -41,16 +42,22 @@ function createProfileAdapter(authBackend) {
 }
 
 /** Launches the engine on the stand-in auth backend and socket, with no server. */
-export async function launchStandInPhone(deviceOptions) {
+export async function launchStandInPhone({
+  tokens = null,
+  isOnline = true,
+  ...deviceOptions
+} = {}) {
   const authBackend = createStandInAuthBackend([ANNA, PAOLO])
+  const device = createMemoryDevice(deviceOptions)
+  const adapter = createProfileAdapter(authBackend, device.connectivity)
   const phone = new HeadlessPhone({
-    ...createMemoryDevice(deviceOptions),
+    ...device,
     authBackend,
     chatSocket: createStandInChatSocket(SOCKET_DELAY_MS),
-    http: axios.create({ adapter: createProfileAdapter(authBackend) }),
+    http: axios.create({ adapter }),
   })
-  phone.services.keychain.tokens = deviceOptions?.tokens ?? null
-  phone.setOnline(deviceOptions?.isOnline ?? true)
+  device.keychain.tokens = tokens
+  phone.setOnline(isOnline)
   await phone.launchApp()
   return phone
 }

@@ -1,11 +1,8 @@
 import { Banner } from "components/Banner/Banner"
-import { Button } from "components/Button/Button"
-import { useOutbox } from "hooks/useOutbox"
 import { useOutboxStatus } from "hooks/useOutboxStatus"
 import Clock from "lucide-react-native/icons/clock"
-import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 import type { OutboxItem } from "services/outbox/outboxItem"
+import { FailedItemActions } from "./FailedItemActions"
 
 interface OutboxBannerProps {
   item: OutboxItem
@@ -22,38 +19,19 @@ export function OutboxBanner({
   onEdit,
   ...bannerProps
 }: OutboxBannerProps) {
-  const { t } = useTranslation()
-  const { retryItem, discardItem } = useOutbox()
   const getOutboxStatus = useOutboxStatus()
-  const { clientId, errorCode } = item
-  const { tone, text: message } = getOutboxStatus(item)
+  const { tone, text } = getOutboxStatus(item)
 
-  if (errorCode === null) {
-    return (
-      <Banner tone={tone} icon={Clock} message={message} {...bannerProps} />
-    )
+  if (item.errorCode === null) {
+    return <Banner tone={tone} icon={Clock} message={text} {...bannerProps} />
   }
-
-  const actions = [
-    { label: t("actions.retry"), onPress: () => retryItem(clientId) },
-    ...(onEdit ? [{ label: t("actions.edit"), onPress: onEdit }] : []),
-    {
-      label: t("actions.discard"),
-      onPress: () => discardItem(clientId),
-    },
-  ]
   return (
-    <Banner tone={tone} message={message} {...bannerProps}>
-      <View className="-mb-3 -mt-1.5 flex-row flex-wrap gap-x-5">
-        {actions.map((action) => (
-          <Button
-            key={action.label}
-            variant="text"
-            size="compact"
-            {...action}
-          />
-        ))}
-      </View>
+    <Banner tone={tone} message={text} {...bannerProps}>
+      <FailedItemActions
+        clientId={item.clientId}
+        onEdit={onEdit}
+        className="-mb-3 -mt-1.5"
+      />
     </Banner>
   )
 }

@@ -9,6 +9,8 @@ export const sync = {
     sending: "Pending · sending…",
     waiting: "Pending · sends when you're online",
     failed: "Not sent",
+    discardTitle: "Discard without sending?",
+    discardMessage: "What you wrote and attached will be lost.",
   },
   photo: {
     add: "Add a photo",

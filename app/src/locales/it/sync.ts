@@ -11,6 +11,8 @@ export const sync: Translation<"sync"> = {
     sending: "In attesa · invio in corso…",
     waiting: "In attesa · parte appena torni online",
     failed: "Invio non riuscito",
+    discardTitle: "Scartare senza inviare?",
+    discardMessage: "Quello che hai scritto e allegato andrà perso.",
   },
   photo: {
     add: "Aggiungi una foto",

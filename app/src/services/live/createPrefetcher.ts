@@ -47,14 +47,21 @@ export function createPrefetcher(
     return appointments.filter(({ start }) => start.startsWith(date))
   }
 
-  async function subscribeToJob(requestId: string): Promise<void> {
+  function subscribeToJob(requestId: string): void {
     if (subscriptionsByRequestId.has(requestId)) return
     const args = { params: { id: requestId } }
-    const request = dispatch(requestApi.endpoints.getRequest.initiate(args))
-    const office = dispatch(officeApi.endpoints.getOfficeDetail.initiate(args))
-    subscriptionsByRequestId.set(requestId, [request, office])
+    subscriptionsByRequestId.set(requestId, [
+      dispatch(requestApi.endpoints.getRequest.initiate(args)),
+      dispatch(officeApi.endpoints.getOfficeDetail.initiate(args)),
+    ])
+  }
 
-    const { threadId, photos } = await request.unwrap()
+  async function prefetchChatAndPhotos(requestId: string): Promise<void> {
+    const readRequest = requestApi.endpoints.getRequest.initiate(
+      { params: { id: requestId } },
+      { subscribe: false }
+    )
+    const { threadId, photos } = await dispatch(readRequest).unwrap()
     dispatch(prefetchThread(threadId))
     for (const { id } of photos) await photoCache.loadPhoto(id, "full")
   }
@@ -82,7 +89,8 @@ export function createPrefetcher(
       .filter(({ status }) => status === "confirmed")
       .map(({ requestId }) => requestId)
     releaseJobsExcept(requestIds)
-    await Promise.all(requestIds.map(subscribeToJob))
+    requestIds.forEach(subscribeToJob)
+    await Promise.all(requestIds.map(prefetchChatAndPhotos))
   }
 
   function stop(): void {

@@ -1,17 +1,12 @@
 import { useFocusEffect } from "@react-navigation/native"
 import { useEngine } from "hooks/useEngine"
 import { useCallback, useRef, useState } from "react"
-import { localPhotoSchema } from "services/photos/localPhoto"
-import * as z from "zod"
+import {
+  EMPTY_DRAFT,
+  messageDraftSchema,
+  type MessageDraft,
+} from "./messageDraft"
 import type { ChatSubject } from "./useChatSubject"
-
-const messageDraftSchema = z.object({
-  text: z.string(),
-  photos: z.array(localPhotoSchema),
-})
-type MessageDraft = z.infer<typeof messageDraftSchema>
-
-export const EMPTY_DRAFT: MessageDraft = { text: "", photos: [] }
 
 /** `initialText` starts the message unless the user has already typed one. */
 export function useMessageDraft(subject: ChatSubject, initialText = "") {

@@ -1,8 +1,4 @@
-import {
-  visitOutcomeSchema,
-  workReportInputSchema,
-  type Appointment,
-} from "@fusewell/contract"
+import type { Appointment } from "@fusewell/contract"
 import { useDraft } from "hooks/useDraft"
 import { useOutboxItems } from "hooks/useOutbox"
 import { useSendVisitUpdate } from "hooks/useSendVisitUpdate"
@@ -10,18 +6,10 @@ import { useZodForm } from "hooks/useZodForm"
 import { useAppNavigation } from "navigation/useAppNavigation"
 import { useEffect, useRef } from "react"
 import type { OutboxItemOf } from "services/outbox/outboxItem"
-import { localPhotoSchema } from "services/photos/localPhoto"
-import * as z from "zod"
+import type * as z from "zod"
+import { finishDraftSchema, finishFormSchema } from "./finishForm"
 
-const formSchema = workReportInputSchema
-  .omit({ photoIds: true })
-  .extend({ outcome: visitOutcomeSchema, photos: z.array(localPhotoSchema) })
-const draftSchema = formSchema.extend({
-  workDone: z.string().optional(),
-  parts: z.string().optional(),
-})
-
-type FormValues = z.input<typeof formSchema>
+type FormValues = z.input<typeof finishFormSchema>
 
 const EMPTY_VALUES: FormValues = {
   outcome: "done",
@@ -52,10 +40,10 @@ export function useFinishForm(appointment: Appointment) {
   )
   const { initialDraft, saveDraft, clearDraft } = useDraft(
     `workReport:${appointment.id}`,
-    draftSchema,
+    finishDraftSchema,
     appointment.request.customerId
   )
-  const form = useZodForm(formSchema, {
+  const form = useZodForm(finishFormSchema, {
     defaultValues: initialDraft ?? getQueuedValues(queuedItem),
   })
   const { subscribe } = form

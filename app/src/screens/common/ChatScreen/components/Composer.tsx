@@ -21,8 +21,9 @@ import { View } from "react-native"
 import type { LocalPhoto } from "services/photos/localPhoto"
 import type { PhotoSource } from "services/ports/PhotoPicker"
 import { describeIssue } from "utils/describeIssue"
+import { EMPTY_DRAFT } from "../messageDraft"
 import type { ChatSubject } from "../useChatSubject"
-import { EMPTY_DRAFT, useMessageDraft } from "../useMessageDraft"
+import { useMessageDraft } from "../useMessageDraft"
 
 const messageTextSchema = createTextSchema(LIMITS.messageText)
 const COUNTER_THRESHOLD = LIMITS.messageText.max * 0.9
@@ -47,6 +48,7 @@ export function Composer({ subject, initialText }: ComposerProps) {
     error: (issue) => describeIssue(issue, translateError),
   })
   const characterCount = countCharacters(text)
+  const isPrefilled = text === initialText
   const canSend = parsed.success && characterCount + photos.length > 0
 
   function sendMessage(): void {
@@ -103,6 +105,11 @@ export function Composer({ subject, initialText }: ComposerProps) {
             aria-label={t("composer.message")}
             placeholder={t("composer.message")}
             autoFocus={Boolean(initialText)}
+            selection={
+              isPrefilled && !isFocused
+                ? { start: text.length, end: text.length }
+                : undefined
+            }
             value={text}
             onChangeText={(newText) => updateDraft({ text: newText })}
             onFocus={() => setIsFocused(true)}

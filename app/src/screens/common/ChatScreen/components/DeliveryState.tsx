@@ -1,8 +1,7 @@
-import { Button } from "components/Button/Button"
 import { Icon } from "components/Icon/Icon"
+import { FailedItemActions } from "components/OutboxBanner/FailedItemActions"
 import { Text } from "components/Text/Text"
 import { useAnnouncement } from "hooks/useAnnouncement"
-import { useOutbox } from "hooks/useOutbox"
 import { useOutboxStatus } from "hooks/useOutboxStatus"
 import Check from "lucide-react-native/icons/check"
 import CheckCheck from "lucide-react-native/icons/check-check"
@@ -20,8 +19,7 @@ const STATE_ICONS = {
 } as const
 
 export function DeliveryState({ message }: { message: ChatMessage }) {
-  const { t } = useTranslation(["chat", "common"])
-  const { retryItem, discardItem } = useOutbox()
+  const { t } = useTranslation("chat")
   const getOutboxStatus = useOutboxStatus()
   const { clientId, state, outboxItem } = message
   const hasFailed = state === "failed"
@@ -46,20 +44,11 @@ export function DeliveryState({ message }: { message: ChatMessage }) {
         </Text>
       </View>
       {hasFailed && (
-        <View className="max-w-full flex-row flex-wrap justify-end gap-x-5">
-          <Button
-            variant="text"
-            size="compact"
-            label={t("common:actions.discard")}
-            onPress={() => discardItem(clientId)}
-          />
-          <Button
-            variant="text"
-            size="compact"
-            label={t("common:actions.retry")}
-            onPress={() => retryItem(clientId)}
-          />
-        </View>
+        <FailedItemActions
+          key={clientId}
+          clientId={clientId}
+          className="justify-end"
+        />
       )}
     </View>
   )
