@@ -11,8 +11,8 @@ export const DAY_PARTS = ["morning", "afternoon", "allDay"] as const
 export type DayPart = (typeof DAY_PARTS)[number]
 
 const DAY_PART_HOURS: Record<DayPart, TimeWindow> = {
-  morning: { start: "08:00", end: "13:00" },
-  afternoon: { start: "13:00", end: "18:00" },
+  morning: { start: "08:00", end: "12:00" },
+  afternoon: { start: "14:00", end: "18:00" },
   allDay: { start: "08:00", end: "18:00" },
 }
 

@@ -15,9 +15,11 @@ interface ProblemCardProps {
     Partial<Pick<RequestDetail, "isUrgent" | "preferredWindows" | "photos">>
   /** Drawn below the description and its photos. */
   children?: ReactNode
+  /** Drawn below the divider, before the preferred times. */
+  siteNote?: ReactNode
 }
 
-export function ProblemCard({ request, children }: ProblemCardProps) {
+export function ProblemCard({ request, children, siteNote }: ProblemCardProps) {
   const { t } = useTranslation(["requests", "common"])
   const getWindowLabel = useWindowLabel()
   const {
@@ -28,6 +30,7 @@ export function ProblemCard({ request, children }: ProblemCardProps) {
     preferredWindows = [],
     photos = [],
   } = request
+  const hasWindows = preferredWindows.length > 0
   const siteTypeName = t(`common:siteType.${siteType}`)
 
   return (
@@ -45,13 +48,18 @@ export function ProblemCard({ request, children }: ProblemCardProps) {
       </View>
       <PhotoGrid photos={photos} />
       {children}
-      {preferredWindows.length > 0 && (
-        <IconNote
-          icon={Clock}
-          iconTone="secondary"
-          title={t("problem.preferredTimes")}
-          text={preferredWindows.map(getWindowLabel).join("\n")}
-        />
+      {(hasWindows || siteNote !== undefined) && (
+        <View className="gap-3 border-t border-hairline pt-3">
+          {siteNote}
+          {hasWindows && (
+            <IconNote
+              icon={Clock}
+              iconTone="secondary"
+              title={t("problem.preferredTimes")}
+              text={preferredWindows.map(getWindowLabel).join("\n")}
+            />
+          )}
+        </View>
       )}
     </Card>
   )

@@ -69,7 +69,7 @@ export function QuoteCard({
           />
         )}
       </View>
-      <View className="-my-1.5 flex-row items-center gap-2">
+      <View className="-mb-1 -mt-1.5 flex-row items-center gap-3">
         <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2.5 py-1">
           <Text
             variant={isOpen ? "display" : "hero"}

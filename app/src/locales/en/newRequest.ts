@@ -26,6 +26,7 @@ export const newRequest = {
   site: {
     label: "Address",
     choose: "Choose an address",
+    change: "Change address: {{address}}",
     add: "Add an address",
     optionalHint: "Optional, your location is enough",
     new: "New address",
@@ -50,9 +51,10 @@ export const newRequest = {
   },
   safety: {
     title: "Stay safe first",
-    advice:
-      "If it's safe to reach, turn off the main switch. Keep away from wet or damaged wiring. If there's fire or anyone is hurt, get out and call the emergency services.",
-    offline: "You're offline, so this won't reach us. Call {{phone}} now.",
+    switchOff: "Turn off the main switch, if it's safe.",
+    keepAway: "Don't touch wet or damaged wiring.",
+    getOut: "Fire, or someone hurt? Get out and call the emergency services.",
+    offline: "You're offline, so this won't reach us.\nCall {{phone}} now.",
     callPublic: "Call {{number}}",
   },
   symptoms: {

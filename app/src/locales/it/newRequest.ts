@@ -28,6 +28,7 @@ export const newRequest: Translation<"newRequest"> = {
   site: {
     label: "Indirizzo",
     choose: "Scegli un indirizzo",
+    change: "Cambia indirizzo: {{address}}",
     add: "Aggiungi un indirizzo",
     optionalHint: "Facoltativo, basta la tua posizione",
     new: "Nuovo indirizzo",
@@ -52,10 +53,11 @@ export const newRequest: Translation<"newRequest"> = {
   },
   safety: {
     title: "Prima mettiti al sicuro",
-    advice:
-      "Se puoi farlo senza rischi, stacca l'interruttore generale. Non toccare cavi bagnati o danneggiati. In caso di incendio o feriti, esci e chiama i soccorsi.",
+    switchOff: "Se è sicuro, stacca l'interruttore generale.",
+    keepAway: "Non toccare cavi bagnati o danneggiati.",
+    getOut: "Incendio o feriti? Esci e chiama i soccorsi.",
     offline:
-      "Sei offline: la richiesta non ci arriverà. Chiama subito {{phone}}.",
+      "Sei offline: la richiesta non ci arriva.\nChiama subito {{phone}}.",
     callPublic: "Chiama il {{number}}",
   },
   symptoms: {

@@ -93,9 +93,20 @@ export function createDraftFromOutboxItem({
   }
 }
 
+function hasText(text: string): boolean {
+  return text.trim() !== ""
+}
+
+export function hasTypedAddress(draft: RequestDraft): boolean {
+  return draft.isNewAddress && Object.values(draft.address).some(hasText)
+}
+
 /** False while the form holds nothing that the user wrote or attached. */
 export function hasContent(draft: RequestDraft): boolean {
-  const addressTexts = draft.isNewAddress ? Object.values(draft.address) : []
-  const texts = [draft.title, draft.description, ...addressTexts]
-  return draft.photos.length > 0 || texts.some((text) => text.trim() !== "")
+  return (
+    hasText(draft.title) ||
+    hasText(draft.description) ||
+    draft.photos.length > 0 ||
+    hasTypedAddress(draft)
+  )
 }

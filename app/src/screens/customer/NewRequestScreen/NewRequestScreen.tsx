@@ -16,10 +16,12 @@ import { useTranslation } from "react-i18next"
 import { Keyboard, View } from "react-native"
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 import { useListAddressesQuery } from "services/api/accountApi"
+import { AddressSheet } from "./components/AddressSheet"
 import { OfflineHint } from "./components/OfflineHint"
 import { PhotosField } from "./components/PhotosField"
 import { SafetyAdvice } from "./components/SafetyAdvice"
 import { SiteFields } from "./components/SiteFields"
+import { SiteSummary } from "./components/SiteSummary"
 import { useRequestForm } from "./useRequestForm"
 import { useSendRequest } from "./useSendRequest"
 import { useSite } from "./useSite"
@@ -30,6 +32,7 @@ export function NewRequestScreen({
 }: ScreenProps<"NewRequest">) {
   const { t } = useTranslation(["newRequest", "common"])
   const isOnline = useIsOnline()
+  const addressSheet = useDisclosure()
   const discardDialog = useDisclosure()
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
   const siteOffsetRef = useRef(0)
@@ -39,7 +42,7 @@ export function NewRequestScreen({
     route.params,
     addresses
   )
-  const site = useSite(form, addresses)
+  const site = useSite(form, addresses, revealSite)
   const send = useSendRequest(form, {
     onQueued: markSent,
     onMissingSite: revealSite,
@@ -53,6 +56,11 @@ export function NewRequestScreen({
   function revealSite() {
     Keyboard.dismiss()
     scrollRef.current?.scrollTo({ y: siteOffsetRef.current })
+  }
+
+  function changeSite() {
+    revealSite()
+    addressSheet.open()
   }
 
   function discardDraft() {
@@ -84,6 +92,7 @@ export function NewRequestScreen({
         }
         footer={
           <>
+            <SiteSummary site={site} onPress={changeSite} />
             {!isOnline && <OfflineHint isEmergency={isEmergency} />}
             <Button
               size="footer"
@@ -107,11 +116,20 @@ export function NewRequestScreen({
               siteOffsetRef.current = nativeEvent.layout.y
             }}
           >
-            <SiteFields form={form} site={site} />
+            <SiteFields
+              form={form}
+              site={site}
+              onChooseAddress={addressSheet.open}
+            />
           </View>
           <SiteTypeField />
           <TimingFields />
         </View>
+        <AddressSheet
+          site={site}
+          isOpen={addressSheet.isOpen}
+          onClose={addressSheet.close}
+        />
         <ConfirmDialog
           isOpen={discardDialog.isOpen}
           onClose={discardDialog.close}

@@ -2,6 +2,7 @@ import type { Address } from "@fusewell/contract"
 import { useServices } from "hooks/useServices"
 import { useEffect, useRef, useState } from "react"
 import { useWatch } from "react-hook-form"
+import { hasTypedAddress } from "services/drafts/requestDraft"
 import type { RequestForm } from "./useRequestForm"
 
 type LocationState = "idle" | "locating" | "denied" | "unavailable"
@@ -9,7 +10,11 @@ type LocationState = "idle" | "locating" | "denied" | "unavailable"
 export type Site = ReturnType<typeof useSite>
 
 /** Where the job is: a saved address or a new one, the device's position, or both. */
-export function useSite(form: RequestForm, addresses: Address[] | undefined) {
+export function useSite(
+  form: RequestForm,
+  addresses: Address[] | undefined,
+  onLocationFailure: () => void
+) {
   const { location } = useServices()
   const { control, setValue, getValues, clearErrors } = form
   const [addressId, isNewAddress, coordinates] = useWatch({
@@ -52,6 +57,7 @@ export function useSite(form: RequestForm, addresses: Address[] | undefined) {
     if (result.kind !== "located") {
       setLocationState(result.kind)
       if (getValues("addressId") === null) startNewAddress()
+      onLocationFailure()
       return
     }
 
@@ -59,12 +65,17 @@ export function useSite(form: RequestForm, addresses: Address[] | undefined) {
     setValue("coordinates", result.coordinates)
     clearErrors("addressId")
     // The preselected address would send the technician to the wrong site.
-    if (getValues("addressId") === defaultAddressId) selectAddress(null)
+    const draft = getValues()
+    const isAddressChosen = draft.isNewAddress
+      ? hasTypedAddress(draft)
+      : draft.addressId !== defaultAddressId
+    if (!isAddressChosen) selectAddress(null)
   }
 
   return {
     addresses,
     addressId,
+    savedAddress: addresses?.find(({ id }) => id === addressId),
     isNewAddress,
     hasCoordinates: coordinates !== null,
     locationState,

@@ -1,27 +1,29 @@
 import { Icon } from "components/Icon/Icon"
 import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
-import { useDisclosure } from "hooks/useDisclosure"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import MapPin from "lucide-react-native/icons/map-pin"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { Site } from "../useSite"
-import { AddressSheet } from "./AddressSheet"
 
-export function AddressRow({ site }: { site: Site }) {
+interface AddressRowProps {
+  site: Site
+  onChooseAddress: () => void
+}
+
+export function AddressRow({ site, onChooseAddress }: AddressRowProps) {
   const { t } = useTranslation("newRequest")
-  const sheet = useDisclosure()
-  const { addresses = [], addressId, isNewAddress, hasCoordinates } = site
+  const { addresses = [], savedAddress, isNewAddress, hasCoordinates } = site
   const hasChoices = addresses.length > 0 || isNewAddress
 
   function describeAddress(): { title: string; detail?: string } {
-    const address = addresses.find(({ id }) => id === addressId)
-    if (address)
+    if (savedAddress) {
       return {
-        title: address.label,
-        detail: `${address.line}, ${address.city}`,
+        title: savedAddress.label,
+        detail: `${savedAddress.line}, ${savedAddress.city}`,
       }
+    }
     if (isNewAddress) return { title: t("site.new"), detail: t("site.newHint") }
     if (hasCoordinates)
       return { title: t("site.add"), detail: t("site.optionalHint") }
@@ -30,24 +32,21 @@ export function AddressRow({ site }: { site: Site }) {
 
   const { title, detail } = describeAddress()
   return (
-    <>
-      <Touchable
-        accessibilityHint={t("site.choose")}
-        onPress={hasChoices ? sheet.open : site.startNewAddress}
-        className="min-h-14 flex-row items-center gap-2.5 py-2.5"
-      >
-        <Icon icon={MapPin} tone="accent" />
-        <View className="flex-1">
-          <Text variant="title">{title}</Text>
-          {detail ? (
-            <Text variant="detail" tone="secondary">
-              {detail}
-            </Text>
-          ) : null}
-        </View>
-        <Icon icon={ChevronRight} tone="accent" size={18} />
-      </Touchable>
-      <AddressSheet site={site} isOpen={sheet.isOpen} onClose={sheet.close} />
-    </>
+    <Touchable
+      accessibilityHint={t("site.choose")}
+      onPress={hasChoices ? onChooseAddress : site.startNewAddress}
+      className="min-h-14 flex-row items-center gap-2.5 py-2.5"
+    >
+      <Icon icon={MapPin} tone="accent" />
+      <View className="flex-1">
+        <Text variant="title">{title}</Text>
+        {detail ? (
+          <Text variant="detail" tone="secondary">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      <Icon icon={ChevronRight} tone="accent" size={18} />
+    </Touchable>
   )
 }

@@ -8,6 +8,8 @@ import ShieldAlert from "lucide-react-native/icons/shield-alert"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+const ADVICE_KEYS = ["switchOff", "keepAway", "getOut"] as const
+
 export function SafetyAdvice() {
   const { t } = useTranslation(["newRequest", "common"])
   const { dialPhone } = useExternalApps()
@@ -21,7 +23,23 @@ export function SafetyAdvice() {
           {t("safety.title")}
         </Text>
       </View>
-      <Text variant="compact">{t("safety.advice")}</Text>
+      <View role="list" className="gap-1">
+        {ADVICE_KEYS.map((key, index) => (
+          <View key={key} accessible role="listitem" className="flex-row gap-2">
+            <Text
+              variant="compact"
+              weight="bold"
+              tone="accent"
+              className="min-w-5 text-center"
+            >
+              {index + 1}
+            </Text>
+            <Text variant="compact" className="flex-1">
+              {t(`safety.${key}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
       {firm && (
         <View className="flex-row flex-wrap gap-2 pt-1">
           <Button

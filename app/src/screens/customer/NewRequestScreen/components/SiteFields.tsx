@@ -13,7 +13,13 @@ import type { RequestForm } from "../useRequestForm"
 import type { Site } from "../useSite"
 import { AddressRow } from "./AddressRow"
 
-export function SiteFields({ form, site }: { form: RequestForm; site: Site }) {
+interface SiteFieldsProps {
+  form: RequestForm
+  site: Site
+  onChooseAddress: () => void
+}
+
+export function SiteFields({ form, site, onChooseAddress }: SiteFieldsProps) {
   const { t } = useTranslation(["newRequest", "common", "errors"])
   const { permissions } = useServices()
   const { errors } = useFormState({ control: form.control })
@@ -34,12 +40,7 @@ export function SiteFields({ form, site }: { form: RequestForm; site: Site }) {
   return (
     <Section label={t("site.label")}>
       <Card hasRows className="mt-1">
-        <AddressRow site={site} />
-        {site.isNewAddress && (
-          <View className="pb-4 pt-2">
-            <AddressFields form={form} />
-          </View>
-        )}
+        <AddressRow site={site} onChooseAddress={onChooseAddress} />
         <View className="border-t border-hairline">
           <SwitchRow
             label={t("site.useLocation")}
@@ -67,6 +68,11 @@ export function SiteFields({ form, site }: { form: RequestForm; site: Site }) {
           message={t("site.unavailable")}
           className="mt-2"
         />
+      )}
+      {site.isNewAddress && (
+        <View className="pt-4">
+          <AddressFields form={form} />
+        </View>
       )}
     </Section>
   )

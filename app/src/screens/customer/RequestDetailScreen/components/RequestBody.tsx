@@ -21,9 +21,10 @@ export function RequestBody({ request }: { request: RequestDetail }) {
             <QuoteActions request={request} quote={quote} state={state} />
           )}
         />
-        <ProblemCard request={request}>
-          <SiteNote request={request} />
-        </ProblemCard>
+        <ProblemCard
+          request={request}
+          siteNote={<SiteNote request={request} />}
+        />
         <RequestHistory history={request.history} />
         <CancelRequest request={request} />
       </View>
