@@ -1,8 +1,11 @@
-import type {
-  Appointment,
-  RouteResponse,
-  StaffMember,
-  TimeOff,
+import {
+  getTrade,
+  type Appointment,
+  type Area,
+  type RouteResponse,
+  type StaffMember,
+  type TimeOff,
+  type Trade,
 } from "@fusewell/contract"
 import { getFirstName } from "./names"
 import {
@@ -18,7 +21,8 @@ const MINUTES_PER_DAY = 24 * 60
 const DEFAULT_VISIBLE_SPAN: Span = { startMin: 8 * 60, endMin: 18 * 60 }
 
 export type Agenda = RouteResponse<"getAgenda">
-export type Availability = "free" | "offDuty" | "busy" | "timeOff"
+export type Availability =
+  "free" | "otherTrade" | "offDuty" | "busy" | "timeOff"
 
 /** A half-open range of minutes since the start of a day. */
 export interface Span {
@@ -30,11 +34,18 @@ export interface VisitSpan extends Span {
   appointment: Appointment
 }
 
+/** A time that staff are considering for a request. */
+export interface PlannedVisit extends Span {
+  requestId: string
+  area: Area
+}
+
 export interface TechnicianDay {
   technicianId: string
   fullName: string
   /** The first name, unless a colleague shares it. */
   shortName: string
+  trades: Trade[]
   shifts: Span[]
   visits: VisitSpan[]
   timeOff: Span[]
@@ -117,12 +128,13 @@ export function listTechnicianDays(
     const firstName = getFirstName(fullName)
     const isFirstNameShared =
       firstNames.filter((name) => name === firstName).length > 1
-    const weeklyHours =
-      team.find(({ id }) => id === technicianId)?.weeklyHours ?? []
+    const { trades = [], weeklyHours = [] } =
+      team.find(({ id }) => id === technicianId) ?? {}
     return {
       technicianId,
       fullName,
       shortName: isFirstNameShared ? fullName : firstName,
+      trades,
       shifts: weeklyHours
         .filter(({ weekday }) => weekday === getIsoWeekday(date))
         .map(({ start, end }) => ({
@@ -145,25 +157,27 @@ export function listBlockingVisits(
   )
 }
 
-export function getAvailability(
-  day: TechnicianDay,
-  span: Span,
-  requestId: string
-): Availability {
-  if (day.timeOff.some((period) => haveOverlap(period, span))) return "timeOff"
-  if (
-    listBlockingVisits(day, requestId).some((visit) => haveOverlap(visit, span))
-  )
-    return "busy"
-  const isOnDuty = day.shifts.some(
-    ({ startMin, endMin }) => startMin <= span.startMin && span.endMin <= endMin
-  )
-  return isOnDuty ? "free" : "offDuty"
+export function hasTrade({ trades }: TechnicianDay, area: Area): boolean {
+  return trades.includes(getTrade(area))
 }
 
-/** Staff may book outside working hours, as for an emergency. */
+export function getAvailability(
+  day: TechnicianDay,
+  plan: PlannedVisit
+): Availability {
+  if (day.timeOff.some((period) => haveOverlap(period, plan))) return "timeOff"
+  const visits = listBlockingVisits(day, plan.requestId)
+  if (visits.some((visit) => haveOverlap(visit, plan))) return "busy"
+  const isOnDuty = day.shifts.some(
+    ({ startMin, endMin }) => startMin <= plan.startMin && plan.endMin <= endMin
+  )
+  if (!isOnDuty) return "offDuty"
+  return hasTrade(day, plan.area) ? "free" : "otherTrade"
+}
+
+/** Staff may book outside working hours and trades, as for an emergency. */
 export function isBookable(availability: Availability): boolean {
-  return availability === "free" || availability === "offDuty"
+  return availability !== "busy" && availability !== "timeOff"
 }
 
 export function hasTimeOffConflict(

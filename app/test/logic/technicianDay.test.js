@@ -87,6 +87,14 @@ describe("listTechnicianDays", () => {
   })
 })
 
+function createPlan(clockTime, area = "emergency_electrical") {
+  return {
+    ...createSpan(`${MONDAY}T${clockTime}`, 60),
+    requestId: "planned",
+    area,
+  }
+}
+
 describe("getAvailability", () => {
   const agenda = {
     appointments: [
@@ -106,9 +114,13 @@ describe("getAvailability", () => {
     ["overlapping time off", "14:15", "timeOff"],
     ["past the end of the shift", "17:15", "offDuty"],
   ])("an hour %s, at %s, is %s", (_description, clockTime, expected) => {
-    expect(
-      getAvailability(day, createSpan(`${MONDAY}T${clockTime}`, 60), "planned")
-    ).toBe(expected)
+    expect(getAvailability(day, createPlan(clockTime))).toBe(expected)
+  })
+
+  test("a free technician without the request's trade is otherTrade", () => {
+    expect(getAvailability(day, createPlan("10:00", "climate"))).toBe(
+      "otherTrade"
+    )
   })
 })
 

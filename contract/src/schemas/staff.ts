@@ -1,5 +1,10 @@
 import * as z from "zod"
-import { areaSchema, clientIdSchema, idSchema } from "../values/common"
+import {
+  areaSchema,
+  clientIdSchema,
+  idSchema,
+  type Area,
+} from "../values/common"
 import { phoneSchema } from "../values/phone"
 import {
   clockTimeSchema,
@@ -8,9 +13,12 @@ import {
 } from "../values/time"
 import { fullNameSchema } from "./accounts"
 
-/** Emergencies are served by the `electrical` trade. */
 export const tradeSchema = areaSchema.exclude(["emergency_electrical"])
 export type Trade = z.infer<typeof tradeSchema>
+
+export function getTrade(area: Area): Trade {
+  return area === "emergency_electrical" ? "electrical" : area
+}
 
 export const workingPeriodSchema = z
   .object({

@@ -85,10 +85,20 @@ describe("rankSuggestions", () => {
       }),
     ]
     expect(getBest({ technicians, visits })).toMatchObject({
-      start: "2027-03-03T09:00:00+01:00",
+      start: "2027-03-03T09:30:00+01:00",
       technicianId: "sara",
       reasons: ["same_town", "trade_match"],
     })
+  })
+
+  test("leaves time to travel from the previous visit", () => {
+    const visits = [
+      createMarchPeriod("02", "08:00", "10:00", {
+        technicianId: "marco",
+        city: "Imola",
+      }),
+    ]
+    expect(getBest({ visits }).start).toBe("2027-03-02T10:30:00+01:00")
   })
 
   test("gives a tie to the technician with the lighter day", () => {

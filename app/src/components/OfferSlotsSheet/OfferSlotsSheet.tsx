@@ -83,7 +83,7 @@ export function OfferSlotsSheet({
         key={picker.openCount}
         isOpen={picker.isOpen}
         onClose={picker.close}
-        requestId={request.id}
+        request={request}
         initialChoice={suggestions.bestSuggestions[0]}
         initialDurationMin={suggestions.durationMin}
         getConfirmLabel={(start) =>

@@ -67,7 +67,9 @@ export function StaffAppointmentCard({
         </Text>
       )}
       {isOpen && <TimeChangeReason request={request} />}
-      {confirmedVisit && <VisitChanges appointment={confirmedVisit} />}
+      {confirmedVisit && (
+        <VisitChanges request={request} appointment={confirmedVisit} />
+      )}
       {request.hasOpenOffer && <OpenOffer slots={request.slots} />}
       <PlanningButtons request={request} onOfferSlots={onOfferSlots} />
       {isOpen && earlierVisits.length > 0 && (

@@ -1,20 +1,19 @@
 import { View } from "react-native"
 import {
   listBlockingVisits,
+  type PlannedVisit,
   type Span,
   type TechnicianDay,
 } from "utils/technicianDay"
 
 interface DayBarProps {
   day: TechnicianDay
-  requestId: string
+  plan: PlannedVisit
   visibleSpan: Span
-  /** The time being planned. */
-  span: Span
 }
 
-/** Draws a technician's shifts, time off and visits from left to right, with `span` outlined. */
-export function DayBar({ day, requestId, visibleSpan, span }: DayBarProps) {
+/** Draws a technician's shifts, time off and visits from left to right, with `plan` outlined. */
+export function DayBar({ day, plan, visibleSpan }: DayBarProps) {
   function getPercent(minuteCount: number) {
     return `${(100 * Math.max(0, minuteCount)) / (visibleSpan.endMin - visibleSpan.startMin)}%` as const
   }
@@ -39,10 +38,10 @@ export function DayBar({ day, requestId, visibleSpan, span }: DayBarProps) {
       {renderSpans(day.shifts, "h-3.5 rounded bg-fill-strong")}
       {renderSpans(day.timeOff, "h-3.5 rounded bg-control")}
       {renderSpans(
-        listBlockingVisits(day, requestId),
+        listBlockingVisits(day, plan.requestId),
         "h-3.5 rounded bg-inverse"
       )}
-      {renderSpans([span], "h-6 rounded-md border-[1.5px] border-accent")}
+      {renderSpans([plan], "h-6 rounded-md border-[1.5px] border-accent")}
     </View>
   )
 }

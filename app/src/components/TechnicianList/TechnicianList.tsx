@@ -7,7 +7,8 @@ import { View } from "react-native"
 import { MAX_CHROME_FONT_SCALE } from "theme/typography"
 import {
   getVisibleSpan,
-  type Span,
+  hasTrade,
+  type PlannedVisit,
   type TechnicianDay,
 } from "utils/technicianDay"
 import { toClockTime } from "utils/wallTime"
@@ -16,9 +17,7 @@ import { useAvailability } from "./useAvailability"
 
 interface TechnicianListProps {
   days: TechnicianDay[]
-  /** The request and time being planned. */
-  requestId: string
-  span: Span
+  plan: PlannedVisit
   value: string | undefined
   onChange: (technicianId: string) => void
 }
@@ -26,18 +25,21 @@ interface TechnicianListProps {
 /** Picks a technician, showing each one's day beside the time being planned. */
 export function TechnicianList({
   days,
-  requestId,
-  span,
+  plan,
   value,
   onChange,
 }: TechnicianListProps) {
   const { t } = useTranslation("agenda")
-  const describeAvailability = useAvailability(requestId, span)
+  const describeAvailability = useAvailability(plan)
   const visibleSpan = getVisibleSpan([
-    span,
+    plan,
     ...days.flatMap(({ shifts, visits }) => [...shifts, ...visits]),
   ])
   const { startMin, endMin } = visibleSpan
+  const sortedDays = [
+    ...days.filter((day) => hasTrade(day, plan.area)),
+    ...days.filter((day) => !hasTrade(day, plan.area)),
+  ]
 
   return (
     <View>
@@ -60,7 +62,7 @@ export function TechnicianList({
         </View>
       </View>
       <View role="radiogroup" aria-label={t("availability.label")}>
-        {days.map((day) => {
+        {sortedDays.map((day) => {
           const { tone, label, summary } = describeAvailability(day)
           const isSelected = day.technicianId === value
           return (
@@ -90,12 +92,7 @@ export function TechnicianList({
                   {label}
                 </Text>
               </View>
-              <DayBar
-                day={day}
-                requestId={requestId}
-                visibleSpan={visibleSpan}
-                span={span}
-              />
+              <DayBar day={day} plan={plan} visibleSpan={visibleSpan} />
               <SelectionMark isSelected={isSelected} />
             </Touchable>
           )

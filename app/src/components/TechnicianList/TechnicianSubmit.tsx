@@ -2,14 +2,13 @@ import { StatusLine } from "components/StatusLine/StatusLine"
 import { SubmitButton } from "components/SubmitButton/SubmitButton"
 import { useAsyncAction } from "hooks/useAsyncAction"
 import { useTranslation } from "react-i18next"
-import type { Span, TechnicianDay } from "utils/technicianDay"
+import type { PlannedVisit, TechnicianDay } from "utils/technicianDay"
 import { useAvailability } from "./useAvailability"
 
 interface TechnicianSubmitProps {
   /** The selected technician's day. */
   day: TechnicianDay | undefined
-  requestId: string
-  span: Span
+  plan: PlannedVisit
   label: string
   onSubmit: (day: TechnicianDay) => unknown
 }
@@ -17,13 +16,12 @@ interface TechnicianSubmitProps {
 /** The footer below a `TechnicianList`: the selected technician's busy times, and a button that they can block. */
 export function TechnicianSubmit({
   day,
-  requestId,
-  span,
+  plan,
   label,
   onSubmit,
 }: TechnicianSubmitProps) {
   const { t } = useTranslation("agenda")
-  const describeAvailability = useAvailability(requestId, span)
+  const describeAvailability = useAvailability(plan)
   const submitAction = useAsyncAction(() => day && onSubmit(day))
   const availability = day && describeAvailability(day)
 

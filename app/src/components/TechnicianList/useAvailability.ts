@@ -8,26 +8,27 @@ import {
   listBlockingVisits,
   sortSpans,
   type Availability,
-  type Span,
+  type PlannedVisit,
   type TechnicianDay,
 } from "utils/technicianDay"
 
 const TONES: Record<Availability, StatusTone> = {
   free: "good",
+  otherTrade: "secondary",
   offDuty: "waiting",
   busy: "accent",
   timeOff: "accent",
 }
 
-/** Returns a function that tells whether a technician can take `span`, and what else their day holds. */
-export function useAvailability(requestId: string, span: Span) {
+/** Returns a function that tells whether a technician can take `plan`, and what else their day holds. */
+export function useAvailability(plan: PlannedVisit) {
   const { t } = useTranslation("agenda")
 
   function summarizeDay(day: TechnicianDay): string {
     const name = day.shortName
     const busySpans = sortSpans([
       ...day.timeOff,
-      ...listBlockingVisits(day, requestId),
+      ...listBlockingVisits(day, plan.requestId),
     ])
     if (busySpans.length === 0) return t("availability.freeAllDay", { name })
     if (busySpans.some(isWholeDay))
@@ -39,7 +40,7 @@ export function useAvailability(requestId: string, span: Span) {
   }
 
   return function describeAvailability(day: TechnicianDay) {
-    const availability = getAvailability(day, span, requestId)
+    const availability = getAvailability(day, plan)
     return {
       isBookable: isBookable(availability),
       tone: TONES[availability],

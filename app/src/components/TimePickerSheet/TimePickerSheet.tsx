@@ -1,3 +1,4 @@
+import type { RequestSummary } from "@fusewell/contract"
 import type { OverlayControlProps } from "components/Overlay/Overlay"
 import { QueryFallback } from "components/QueryView/QueryFallback"
 import { Sheet } from "components/Sheet/Sheet"
@@ -14,7 +15,7 @@ import { getNextQuarterHour, getWallDate } from "utils/wallTime"
 import { DayTimeFields } from "./DayTimeFields"
 
 interface TimePickerSheetProps extends OverlayControlProps {
-  requestId: string
+  request: RequestSummary
   initialChoice?: SlotChoice
   initialDurationMin: number
   /** Asks only for the technician and duration, and confirms with the start `now`. */
@@ -28,7 +29,7 @@ interface TimePickerSheetProps extends OverlayControlProps {
 export function TimePickerSheet({
   isOpen,
   onClose,
-  requestId,
+  request,
   initialChoice,
   initialDurationMin,
   isRightNow = false,
@@ -45,7 +46,11 @@ export function TimePickerSheet({
   const futureTime = pickedTime < earliestTime ? earliestTime : pickedTime
   const time = isRightNow ? now : futureTime
   const start = isRightNow ? "now" : futureTime
-  const span = createSpan(time, durationMin)
+  const plan = {
+    ...createSpan(time, durationMin),
+    requestId: request.id,
+    area: request.area,
+  }
   const { query, days } = useTechnicianDays(getWallDate(time), isOpen)
 
   return (
@@ -56,8 +61,7 @@ export function TimePickerSheet({
       footer={
         <TechnicianSubmit
           day={days?.find((day) => day.technicianId === technicianId)}
-          requestId={requestId}
-          span={span}
+          plan={plan}
           label={getConfirmLabel(start)}
           onSubmit={async (day) => {
             await onConfirm({
@@ -82,8 +86,7 @@ export function TimePickerSheet({
       {days ? (
         <TechnicianList
           days={days}
-          requestId={requestId}
-          span={span}
+          plan={plan}
           value={technicianId}
           onChange={setTechnicianId}
         />

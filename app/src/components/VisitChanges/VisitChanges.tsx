@@ -1,4 +1,3 @@
-import type { Appointment } from "@fusewell/contract"
 import { Button } from "components/Button/Button"
 import { OfflineNotice } from "components/OfflineNotice/OfflineNotice"
 import { ReasonSheet } from "components/ReasonSheet/ReasonSheet"
@@ -7,6 +6,7 @@ import { VisitTimeSheet } from "components/VisitTimeSheet/VisitTimeSheet"
 import { useDisclosure } from "hooks/useDisclosure"
 import { useFormat } from "hooks/useFormat"
 import { useToast } from "hooks/useToast"
+import type { VisitDetail } from "hooks/useVisitQuery"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import CalendarX from "lucide-react-native/icons/calendar-x"
 import Users from "lucide-react-native/icons/users"
@@ -22,7 +22,7 @@ import { ReassignSheet } from "./components/ReassignSheet"
 const CANCEL_REASONS = ["customer", "technician", "parts"] as const
 
 /** Lets staff reschedule, reassign or cancel a confirmed visit. */
-export function VisitChanges({ appointment }: { appointment: Appointment }) {
+export function VisitChanges({ request, appointment }: VisitDetail) {
   const { t } = useTranslation("agenda")
   const { formatDayTime } = useFormat()
   const { showToast } = useToast()
@@ -84,8 +84,7 @@ export function VisitChanges({ appointment }: { appointment: Appointment }) {
           time: formatDayTime(start, { isInline: true }),
           name: getFirstName(appointment.technicianName),
         })}
-        requestId={appointment.requestId}
-        city={appointment.request.address?.city ?? null}
+        request={request}
         initialDurationMin={appointment.durationMin}
         onConfirm={moveVisit}
       />

@@ -1,3 +1,4 @@
+import type { RequestSummary } from "@fusewell/contract"
 import { Button } from "components/Button/Button"
 import type { OverlayControlProps } from "components/Overlay/Overlay"
 import { Sheet } from "components/Sheet/Sheet"
@@ -23,8 +24,7 @@ import { useTranslation } from "react-i18next"
 interface VisitTimeSheetProps extends OverlayControlProps {
   purpose: "book" | "reschedule"
   subtitle: string
-  requestId: string
-  city: string | null
+  request: RequestSummary
   initialDurationMin?: number
   /** A rejection is shown, and success calls `onClose`. */
   onConfirm: (slot: SlotInput) => Promise<unknown>
@@ -36,8 +36,7 @@ export function VisitTimeSheet({
   onClose,
   purpose,
   subtitle,
-  requestId,
-  city,
+  request,
   initialDurationMin = DEFAULT_DURATION_MIN,
   onConfirm,
 }: VisitTimeSheetProps) {
@@ -47,7 +46,7 @@ export function VisitTimeSheet({
   const picker = useDisclosure()
   const [isRightNow, setIsRightNow] = useState(false)
   const [selectedKey, setSelectedKey] = useState<string>()
-  const suggestions = useSuggestions(requestId, initialDurationMin, isOpen)
+  const suggestions = useSuggestions(request.id, initialDurationMin, isOpen)
   const selectedChoice = suggestions.visibleSuggestions?.find(
     (choice) => getChoiceKey(choice) === selectedKey
   )
@@ -109,7 +108,7 @@ export function VisitTimeSheet({
           role="radio"
           label={t("suggestions.label")}
           suggestions={suggestions}
-          city={city}
+          city={request.city}
           selectedKeys={selectedKey ? [selectedKey] : []}
           onToggle={setSelectedKey}
           onPickAnother={() => openPicker({ isRightNow: false })}
@@ -120,8 +119,12 @@ export function VisitTimeSheet({
         isOpen={picker.isOpen}
         onClose={picker.close}
         isRightNow={isRightNow}
-        requestId={requestId}
-        initialChoice={selectedChoice ?? suggestions.bestSuggestions[0]}
+        request={request}
+        initialChoice={
+          isRightNow
+            ? undefined
+            : (selectedChoice ?? suggestions.bestSuggestions[0])
+        }
         initialDurationMin={suggestions.durationMin}
         getConfirmLabel={getConfirmLabel}
         onConfirm={confirmChoice}

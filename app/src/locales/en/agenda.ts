@@ -63,6 +63,7 @@ export const agenda = {
     free: "Free",
     busy: "Busy",
     timeOff: "Time off",
+    otherTrade: "Other trade",
     offDuty: "Off duty",
     busyTimes: "{{name}} is busy {{times}}",
     freeAllDay: "{{name}} has nothing else that day",
@@ -142,7 +143,7 @@ export const agenda = {
   onWay: {
     update: "Running late",
     title: "On my way",
-    message: "How long until you arrive? We'll tell {{name}}.",
+    message: "How long until you arrive? We'll let the customer know.",
     submit: "Arriving in {{duration}}",
   },
   noAccess: {
@@ -163,7 +164,9 @@ export const agenda = {
       return_needed: "The request stays open for another visit.",
       quote_to_follow: "The request stays open for a quote.",
     },
-    reportHint: "Optional. The customer sees it and can save it as a PDF.",
+    voidsQuote:
+      "A quote is still unanswered. Completing the request withdraws it.",
+    reportHint: "Optional. The customer gets a copy in the app.",
     alreadyEnded:
       "This visit has already been finished or cancelled, so this report can't be sent.",
   },
@@ -173,7 +176,7 @@ export const agenda = {
     workDone: "Work done",
     workDonePlaceholder: "What you found and what you did",
     parts: "Parts used",
-    partsPlaceholder: "One part a line",
+    partsPlaceholder: "One part per line",
     photos: "Photos",
     savePdf: "Save as PDF",
     missing: "No report for this visit",

@@ -65,6 +65,7 @@ export const agenda: Translation<"agenda"> = {
     free: "Disponibile",
     busy: "In visita",
     timeOff: "Assente",
+    otherTrade: "Altro settore",
     offDuty: "Fuori turno",
     busyTimes: "Impegni di {{name}}: {{times}}",
     freeAllDay: "{{name}} non ha altri impegni quel giorno",
@@ -146,7 +147,7 @@ export const agenda: Translation<"agenda"> = {
   onWay: {
     update: "Sono in ritardo",
     title: "Sto arrivando",
-    message: "Tra quanto arrivi? Avvisiamo noi {{name}}.",
+    message: "Tra quanto arrivi? Avvisiamo noi il cliente.",
     submit: "Arrivo tra {{duration}}",
   },
   noAccess: {
@@ -168,7 +169,9 @@ export const agenda: Translation<"agenda"> = {
       return_needed: "La richiesta resta aperta per un'altra visita.",
       quote_to_follow: "La richiesta resta aperta per il preventivo.",
     },
-    reportHint: "Facoltativo. Il cliente lo vede e può salvarlo in PDF.",
+    voidsQuote:
+      "C'è un preventivo senza risposta. Se completi la richiesta viene ritirato.",
+    reportHint: "Facoltativo. Il cliente ne riceve una copia nell'app.",
     alreadyEnded:
       "La visita è già stata conclusa o annullata, quindi il rapporto non può essere inviato.",
   },

@@ -31,6 +31,8 @@ export interface StartRules {
   leadMin: number
   /** The distance between possible starts. */
   stepMin: number
+  /** The least gap before and after another visit. */
+  travelMin: number
 }
 
 export interface Interval {
@@ -57,6 +59,14 @@ interface Day extends Interval {
 
 export function haveOverlap(first: Interval, second: Interval): boolean {
   return first.startMs < second.endMs && second.startMs < first.endMs
+}
+
+function padInterval(
+  { startMs, endMs }: Interval,
+  paddingMin: number
+): Interval {
+  const paddingMs = paddingMin * millisecondsInMinute
+  return { startMs: startMs - paddingMs, endMs: endMs + paddingMs }
 }
 
 function parsePeriod<Row extends Period>(period: Row): Row & Interval {
@@ -156,7 +166,10 @@ export function listCandidates(
   return days.flatMap((day) => {
     const dayVisits = visits.filter((visit) => haveOverlap(visit, day))
     const dayOffers = offers.filter((offer) => haveOverlap(offer, day))
-    const conflicts = [...dayVisits, ...exclusions]
+    const conflicts = [
+      ...dayVisits.map((visit) => padInterval(visit, rules.travelMin)),
+      ...exclusions,
+    ]
     const isSameTown = dayVisits.some(
       ({ city }) => city !== null && foldSearchText(city) === town
     )

@@ -1,8 +1,8 @@
 import {
+  getTrade,
   suggestionReasonSchema,
   type SlotSuggestion,
   type SuggestionReason,
-  type Trade,
 } from "@fusewell/contract"
 import { millisecondsInHour } from "date-fns/constants"
 import { formatFirmTime } from "../../firm/firmTime"
@@ -45,6 +45,7 @@ const RULES = {
   emergency: {
     leadMin: 15,
     stepMin: 15,
+    travelMin: 0,
     penalties: {
       offeredElsewhere: 0,
       repeatedDate: 0,
@@ -56,6 +57,7 @@ const RULES = {
   urgent: {
     leadMin: 60,
     stepMin: 30,
+    travelMin: 15,
     penalties: {
       offeredElsewhere: 4,
       repeatedDate: 0,
@@ -67,6 +69,7 @@ const RULES = {
   routine: {
     leadMin: 180,
     stepMin: 30,
+    travelMin: 15,
     penalties: {
       offeredElsewhere: OFFERED_ELSEWHERE_PENALTY,
       repeatedDate: REPEATED_DATE_PENALTY,
@@ -82,14 +85,10 @@ function getRules({ area, isUrgent }: RequestNeeds): RankingRules {
   return isUrgent ? RULES.urgent : RULES.routine
 }
 
-function getTrade({ area }: RequestNeeds): Trade {
-  return area === "emergency_electrical" ? "electrical" : area
-}
-
 /** Returns those with the request's trade or, when nobody has it, everyone who makes visits. */
 function listEligibleTechnicians({ technicians, request }: SuggestionInput) {
   const specialists = technicians.filter(({ trades }) =>
-    trades.includes(getTrade(request))
+    trades.includes(getTrade(request.area))
   )
   return specialists.length > 0
     ? specialists
@@ -164,7 +163,7 @@ export function rankSuggestions(input: SuggestionInput): SlotSuggestion[] {
         preferred_window: candidate.isPreferred,
         same_town: candidate.isSameTown,
         soonest: candidate.startMs === soonestStartMs,
-        trade_match: technician.trades.includes(getTrade(request)),
+        trade_match: technician.trades.includes(getTrade(request.area)),
       }
       return {
         start: formatFirmTime(new Date(candidate.startMs), timeZone),

@@ -22,7 +22,7 @@ const PHOTO_GAP = 8
 const PHOTO_WIDTH =
   (PAGE.contentWidth - (PHOTOS_PER_ROW - 1) * PHOTO_GAP) / PHOTOS_PER_ROW
 const PHOTO_HEIGHT = 0.75 * PHOTO_WIDTH
-const SIGNATURE_SCALE = 0.3
+const SIGNATURE_SCALE = 0.25
 const SIGNATURE_HEIGHT = SIGNATURE_SCALE * SIGNATURE_CANVAS.height
 const SIGNER_NAME_HEIGHT = 24
 
@@ -130,9 +130,9 @@ export async function getWorkReportPdf(
     writer.addFacts(listFacts(context, appointment))
     writer.addSection(t("workDone"), report.workDone)
     writer.addSection(t("parts"), report.parts)
-    if (images.length > 0) addPhotos(writer, t("photos"), images)
     if (report.signature)
       addSignature(writer, t("signature"), report.signature, customerName)
+    if (images.length > 0) addPhotos(writer, t("photos"), images)
   })
   return {
     content,

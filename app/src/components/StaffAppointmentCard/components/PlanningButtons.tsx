@@ -59,8 +59,7 @@ export function PlanningButtons({
         isOpen={bookingSheet.isOpen}
         onClose={bookingSheet.close}
         subtitle={t("book.subtitle")}
-        requestId={request.id}
-        city={request.city}
+        request={request}
         onConfirm={(slot) =>
           withClientId(slot, (body) =>
             bookDirectly({ params: { id: request.id }, body }).unwrap()

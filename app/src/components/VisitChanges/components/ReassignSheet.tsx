@@ -32,18 +32,22 @@ export function ReassignSheet({
   const { t } = useTranslation("agenda")
   const { formatDay, formatTimeRange } = useFormat()
   const { showToast } = useToast()
-  const { requestId, start, end, durationMin } = appointment
+  const { requestId, request, start, end, durationMin } = appointment
   const [technicianId, setTechnicianId] = useState<string>()
   const { query, days } = useTechnicianDays(getWallDate(start), isOpen)
 
-  const span = createSpan(start, durationMin)
+  const plan = {
+    ...createSpan(start, durationMin),
+    requestId,
+    area: request.area,
+  }
   const colleagueDays =
     days?.filter((day) => day.technicianId !== appointment.technicianId) ?? []
   const selectedDay = colleagueDays.find(
     (day) => day.technicianId === technicianId
   )
   const isAnyoneFree = colleagueDays.some((day) =>
-    isBookable(getAvailability(day, span, requestId))
+    isBookable(getAvailability(day, plan))
   )
 
   async function reassignVisit(day: TechnicianDay) {
@@ -61,8 +65,7 @@ export function ReassignSheet({
       footer={
         <TechnicianSubmit
           day={selectedDay}
-          requestId={requestId}
-          span={span}
+          plan={plan}
           label={t("reassign.submit", { name: selectedDay?.shortName })}
           onSubmit={reassignVisit}
         />
@@ -75,8 +78,7 @@ export function ReassignSheet({
       {colleagueDays.length > 0 && (
         <TechnicianList
           days={colleagueDays}
-          requestId={requestId}
-          span={span}
+          plan={plan}
           value={technicianId}
           onChange={setTechnicianId}
         />

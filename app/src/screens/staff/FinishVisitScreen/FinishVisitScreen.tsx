@@ -12,8 +12,7 @@ export function FinishVisitScreen({ route }: ScreenProps<"FinishVisit">) {
   const visit = query.currentData
   const header = <VisitHeader title={t("finish.title")} visit={visit} />
 
-  if (visit)
-    return <FinishForm header={header} appointment={visit.appointment} />
+  if (visit) return <FinishForm header={header} {...visit} />
   return (
     <Screen>
       {header}

@@ -1,8 +1,4 @@
-import {
-  LIMITS,
-  visitOutcomeSchema,
-  type Appointment,
-} from "@fusewell/contract"
+import { LIMITS, visitOutcomeSchema } from "@fusewell/contract"
 import { Banner } from "components/Banner/Banner"
 import { Button } from "components/Button/Button"
 import { FormScreen } from "components/FormScreen/FormScreen"
@@ -11,6 +7,7 @@ import { OptionRow } from "components/OptionRow/OptionRow"
 import { PhotoAttachments } from "components/PhotoAttachments/PhotoAttachments"
 import { Section } from "components/Section/Section"
 import { Text } from "components/Text/Text"
+import type { VisitDetail } from "hooks/useVisitQuery"
 import CheckCheck from "lucide-react-native/icons/check-check"
 import FileText from "lucide-react-native/icons/file-text"
 import RotateCcw from "lucide-react-native/icons/rotate-ccw"
@@ -28,17 +25,19 @@ const OUTCOME_ICONS = {
 }
 const TEXT_FIELDS = ["workDone", "parts"] as const
 
-interface FinishFormProps {
+interface FinishFormProps extends VisitDetail {
   header: ReactNode
-  appointment: Appointment
 }
 
-export function FinishForm({ header, appointment }: FinishFormProps) {
+export function FinishForm({ header, request, appointment }: FinishFormProps) {
   const { t } = useTranslation("agenda")
   const { control, finishVisit } = useFinishForm(appointment)
   const { field: outcome } = useController({ control, name: "outcome" })
   const { field: photos } = useController({ control, name: "photos" })
   const { field: signature } = useController({ control, name: "signature" })
+  const voidsQuote =
+    outcome.value === "done" &&
+    request.quotes.some(({ status }) => status === "sent")
   const hasEnded =
     appointment.status === "cancelled" || appointment.outcome !== null
 
@@ -69,6 +68,7 @@ export function FinishForm({ header, appointment }: FinishFormProps) {
           ))}
         </View>
       </Section>
+      {voidsQuote && <Banner tone="waiting" message={t("finish.voidsQuote")} />}
       <View className="gap-0.5">
         <Text role="heading" variant="section">
           {t("report.title")}

@@ -61,7 +61,6 @@ export function ArrivalActions({ appointment }: { appointment: Appointment }) {
       <OnWaySheet
         isOpen={onWaySheet.isOpen}
         onClose={onWaySheet.close}
-        customerName={appointment.request.customerName}
         onConfirm={(etaMin) => sendVisitUpdate({ action: "on_way", etaMin })}
       />
       <ReasonSheet

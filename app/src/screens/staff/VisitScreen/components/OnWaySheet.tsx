@@ -11,20 +11,14 @@ const ETA_OPTIONS_MIN = [5, 10, 15, 20, 30, 45, 60, 90]
 const DEFAULT_ETA_MIN = 15
 
 interface OnWaySheetProps extends OverlayControlProps {
-  customerName: string
   onConfirm: (etaMin: number) => void
 }
 
-export function OnWaySheet({
-  isOpen,
-  onClose,
-  customerName,
-  onConfirm,
-}: OnWaySheetProps) {
+export function OnWaySheet({ isOpen, onClose, onConfirm }: OnWaySheetProps) {
   const { t } = useTranslation("agenda")
   const { formatDuration } = useFormat()
   const [etaMin, setEtaMin] = useState(DEFAULT_ETA_MIN)
-  const question = t("onWay.message", { name: customerName })
+  const question = t("onWay.message")
 
   return (
     <Sheet

@@ -64,7 +64,7 @@ export function VisitDetails({ request, progress }: VisitDetailsProps) {
             <TimeChangeReason request={request} />
           )}
           {appointment.status === "confirmed" && (
-            <VisitChanges appointment={appointment} />
+            <VisitChanges request={request} appointment={appointment} />
           )}
         </Card>
         <CustomerCard request={request} />
