@@ -3,6 +3,7 @@ import { Section } from "components/Section/Section"
 import { useFormat } from "hooks/useFormat"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 const COMMON_DURATIONS_MIN = [60, 90, 120, 240]
 const ALL_DURATIONS_MIN = [
@@ -32,18 +33,21 @@ export function DurationChips({ value, onChange }: DurationChipsProps) {
 
   return (
     <Section label={t("duration.label")}>
-      <ChipGroup<number | "other">
-        label={t("duration.label")}
-        options={
-          isExpanded
-            ? options
-            : [...options, { value: "other", label: t("duration.other") }]
-        }
-        value={value}
-        onChange={(choice) =>
-          choice === "other" ? setIsExpanded(true) : onChange(choice)
-        }
-      />
+      <View className={isExpanded ? "mx-0" : "-mx-4"}>
+        <ChipGroup<number | "other">
+          isScrollable={!isExpanded}
+          label={t("duration.label")}
+          options={
+            isExpanded
+              ? options
+              : [...options, { value: "other", label: t("duration.other") }]
+          }
+          value={value}
+          onChange={(choice) =>
+            choice === "other" ? setIsExpanded(true) : onChange(choice)
+          }
+        />
+      </View>
     </Section>
   )
 }

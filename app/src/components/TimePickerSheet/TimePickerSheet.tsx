@@ -82,7 +82,6 @@ export function TimePickerSheet({
           onChange={setPickedTime}
         />
       )}
-      <DurationChips value={durationMin} onChange={setDurationMin} />
       {days ? (
         <TechnicianList
           days={days}
@@ -93,6 +92,7 @@ export function TimePickerSheet({
       ) : (
         <QueryFallback isCompact query={query} />
       )}
+      <DurationChips value={durationMin} onChange={setDurationMin} />
     </Sheet>
   )
 }

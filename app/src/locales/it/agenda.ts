@@ -118,7 +118,7 @@ export const agenda: Translation<"agenda"> = {
     done: "Visita riassegnata a {{name}}",
   },
   cancel: {
-    title: "Annulla la visita",
+    title: "Annulla visita",
     message: "La richiesta resta aperta e avviseremo il cliente.",
     reasons: {
       customer: "Su richiesta del cliente",
