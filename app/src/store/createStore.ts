@@ -7,6 +7,7 @@ import { cacheMiddleware } from "./cache/cacheMiddleware"
 import { createCacheReducer } from "./cache/cacheReducer"
 import { deviceSlice } from "./deviceSlice"
 import { outboxSlice } from "./outboxSlice"
+import { remindersSlice } from "./remindersSlice"
 import { sessionSlice, sessionStateSchema } from "./sessionSlice"
 import type { AppStore } from "./types"
 import { uploadsSlice } from "./uploadsSlice"
@@ -40,6 +41,7 @@ export function createStore(
       session: createSessionReducer(storage),
       device: deviceSlice.reducer,
       outbox: outboxSlice.reducer,
+      reminders: remindersSlice.reducer,
       uploads: uploadsSlice.reducer,
     },
     devTools: false,

@@ -8,6 +8,7 @@ import type { PersistState } from "redux-persist"
 import type { api, ThunkExtra } from "services/api/api"
 import type { deviceSlice } from "./deviceSlice"
 import type { outboxSlice } from "./outboxSlice"
+import type { remindersSlice } from "./remindersSlice"
 import type { sessionSlice } from "./sessionSlice"
 import type { uploadsSlice } from "./uploadsSlice"
 
@@ -20,6 +21,7 @@ export interface RootState {
   session: ReturnType<typeof sessionSlice.reducer> & PersistMetadata
   device: ReturnType<typeof deviceSlice.reducer>
   outbox: ReturnType<typeof outboxSlice.reducer>
+  reminders: ReturnType<typeof remindersSlice.reducer>
   uploads: ReturnType<typeof uploadsSlice.reducer>
 }
 

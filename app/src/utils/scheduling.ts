@@ -2,6 +2,7 @@ import {
   isOpenStatus,
   type Appointment,
   type RequestDetail,
+  type Slot,
 } from "@fusewell/contract"
 
 export function findConfirmedVisit({
@@ -22,4 +23,34 @@ export function canOfferSlots(request: RequestDetail): boolean {
     !isWaitingForQuote(request) &&
     findConfirmedVisit(request)?.stage !== "started"
   )
+}
+
+/** Lists the slots of the open offer that are free and have not begun, soonest first. */
+export function listBookableSlots(
+  request: RequestDetail,
+  nowMs: number
+): Slot[] {
+  if (!request.hasOpenOffer || !canOfferSlots(request)) return []
+  return request.slots.filter(
+    ({ start, taken }) => !taken && Date.parse(start) > nowMs
+  )
+}
+
+export function isUpcomingVisit(
+  { status, end }: Appointment,
+  nowMs: number
+): boolean {
+  return status === "confirmed" && Date.parse(end) > nowMs
+}
+
+/** Returns the street and town, or else the coordinates. Empty once the customer is deleted. */
+export function formatSite({
+  address,
+  lat,
+  lng,
+}: Pick<RequestDetail, "address" | "lat" | "lng">): string {
+  if (address) return `${address.line}, ${address.city}`
+  return lat === null || lng === null
+    ? ""
+    : `${lat.toFixed(5)}, ${lng.toFixed(5)}`
 }

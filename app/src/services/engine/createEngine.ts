@@ -12,6 +12,7 @@ import { createOutbox } from "services/outbox/createOutbox"
 import { createAttachments } from "services/photos/createAttachments"
 import { createPhotoCache } from "services/photos/createPhotoCache"
 import type { Services } from "services/ports/Services"
+import { createReminders } from "services/reminders/createReminders"
 import { createAuthorizedHttp } from "services/session/authorizedHttp"
 import { createLanguageSync } from "services/session/createLanguageSync"
 import { createSession } from "services/session/createSession"
@@ -41,6 +42,7 @@ export function createEngine(services: Services, timings = DEFAULT_TIMINGS) {
   const outbox = createOutbox(context, sendItem, attachments)
   const readReceipts = createReadReceipts(context, connection)
   const language = createLanguageSync(context)
+  const reminders = createReminders(context)
   const erasures = createErasureSync(context, connection, [
     drafts,
     outbox,
@@ -60,6 +62,7 @@ export function createEngine(services: Services, timings = DEFAULT_TIMINGS) {
     readReceipts,
     language,
     erasures,
+    reminders,
   ]
 
   let persistor: Persistor | undefined
@@ -129,6 +132,7 @@ export function createEngine(services: Services, timings = DEFAULT_TIMINGS) {
     photoCache,
     documents,
     readReceipts,
+    reminders,
     start,
     stop,
     setForeground,

@@ -9,8 +9,15 @@ export function createAccountRecords<Schema extends z.ZodType>(
   collection: string,
   schema: Schema
 ) {
-  const prefix = `${ACCOUNT_PREFIX}${collection}:`
+  return createRecords(storage, `${ACCOUNT_PREFIX}${collection}:`, schema)
+}
 
+/** A collection of JSON records whose keys start with `prefix`. */
+export function createRecords<Schema extends z.ZodType>(
+  storage: KeyValueStorage,
+  prefix: string,
+  schema: Schema
+) {
   /** Returns undefined for a missing record and for one that `schema` rejects. */
   function read(key: string): z.output<Schema> | undefined {
     const text = storage.getItem(prefix + key)
