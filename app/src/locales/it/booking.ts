@@ -1,3 +1,109 @@
 import type { Translation } from "../types"
 
-export const booking: Translation<"booking"> = {}
+export const booking: Translation<"booking"> = {
+  status: {
+    planned: "Confermato",
+    changeRequested: "Confermato · cambio richiesto",
+    on_way: "Confermato · in arrivo",
+    started: "In corso",
+    done: "Concluso",
+    return_needed: "Concluso · serve un'altra visita",
+    quote_to_follow: "Concluso · seguirà un preventivo",
+    no_access: "Annullato · accesso non riuscito",
+    customer: "Annullato da te",
+    staff: "Annullato da noi",
+  },
+  card: {
+    label: "Appuntamento",
+    waiting: {
+      quote: "Prima ti inviamo il preventivo, poi gli orari tra cui scegliere.",
+      acceptance: "Ti proporremo gli orari appena accetti.",
+      firstTimes: "Ti invieremo gli orari tra cui scegliere.",
+      newTimes: "Ti invieremo nuovi orari tra cui scegliere.",
+      returnVisit: "Ti invieremo gli orari per la prossima visita.",
+      emergency: "Vedrai qui la visita appena assegniamo un tecnico.",
+    },
+    offer_one: "Abbiamo un orario per te",
+    offer_other: "{{count}} orari tra cui scegliere",
+    earliest: "Il primo è {{time}}",
+    choose: "Scegli un orario",
+    keepsVisit: "La visita resta prenotata finché non scegli un nuovo orario.",
+    earlierVisits: "Visite precedenti",
+    report: "Vedi il rapporto",
+  },
+  visit: {
+    arrival: "Arrivo previsto alle {{time}}",
+    arrivalHint:
+      "{{name}} sta arrivando. Assicurati che qualcuno possa aprire.",
+    started: "{{name}} ha iniziato il lavoro",
+    startedHint: "Vedrai qui l'esito al termine della visita.",
+    offline: "Sei offline. Connettiti per cambiare o annullare.",
+  },
+  book: {
+    title: "Prenota la visita",
+    heading: "Quando ti fa comodo?",
+    hint: "La conferma è immediata.",
+    replaces: "Sostituisce la visita attuale ({{time}}).",
+    times: "Orari proposti",
+    slotDetail: "{{day}} · con {{name}}",
+    preferred: "Come hai chiesto",
+    taken: "Occupato",
+    passed: "Orario già passato",
+    none: "Nessuno di questi va bene",
+    pick: "Scegli un orario",
+    confirm: "Conferma {{day}}, {{time}}",
+    offline: "Sei offline. Per prenotare serve una connessione.",
+    lost: "Non è stato prenotato. Scegline un altro.",
+    lostLast: "Ci dispiace, non è stato prenotato.",
+    emptyTitle: "Nessun orario da scegliere",
+    emptyMessage: "Nella richiesta trovi il prossimo passo.",
+    back: "Torna alla richiesta",
+  },
+  confirmed: {
+    title: "Visita prenotata",
+    message: "Ti avvisiamo quando {{name}} sta arrivando.",
+  },
+  otherTimes: {
+    open: "Cambia ora",
+    title: "Chiedi un altro orario",
+    message: "Dicci quando ti fa comodo e ti proporremo nuovi orari.",
+    keepsVisit:
+      "Ti proporremo nuovi orari. La visita resta prenotata finché non ne scegli uno.",
+    reasons: {
+      mornings: "Meglio di mattina",
+      afternoons: "Meglio di pomeriggio",
+      sooner: "Mi serve prima",
+      later: "Più avanti",
+    },
+    details: "Quando ci sei?",
+    confirm: "Chiedi nuovi orari",
+    sent: "Ti invieremo nuovi orari",
+  },
+  cancel: {
+    open: "Annulla visita",
+    title: "Annullare la visita?",
+    message: "La richiesta resta aperta e ti proporremo nuovi orari.",
+    reasons: {
+      away: "Non ci sarò",
+      postponed: "Può aspettare",
+      mistake: "Prenotata per errore",
+    },
+    confirm: "Sì, annulla la visita",
+    done: "Visita annullata",
+  },
+  list: {
+    period: "Quali appuntamenti",
+    upcoming: {
+      label: "In programma",
+      emptyTitle: "Nessun appuntamento in programma",
+      emptyMessage:
+        "Invia una richiesta e ti proporremo gli orari tra cui scegliere.",
+    },
+    past: {
+      label: "Passati",
+      emptyTitle: "Nessun appuntamento passato",
+      emptyMessage: "Qui trovi le visite concluse e quelle annullate.",
+    },
+    goHome: "Richiedi un intervento",
+  },
+}

@@ -9,6 +9,7 @@ import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { DataUsageRow } from "./components/DataUsageRow"
 import { DownloadDataRow } from "./components/DownloadDataRow"
+import { RemindersSection } from "./components/RemindersSection"
 import { SessionsSection } from "./components/SessionsSection"
 
 export function PrivacyScreen({ navigation }: ScreenProps<"Privacy">) {
@@ -24,6 +25,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<"Privacy">) {
         title={t("privacy.promiseTitle")}
         message={t("privacy.promise")}
       />
+      <RemindersSection />
       <SessionsSection />
       <Section label={t("privacy.yourData")}>
         <DataUsageRow />

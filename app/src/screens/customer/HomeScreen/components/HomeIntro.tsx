@@ -2,6 +2,7 @@ import { Button } from "components/Button/Button"
 import { CallSupportButton } from "components/CallSupportButton/CallSupportButton"
 import { EmergencyAlert } from "components/EmergencyAlert/EmergencyAlert"
 import { Logo } from "components/Logo/Logo"
+import { ReminderNotice } from "components/ReminderNotice/ReminderNotice"
 import { Text } from "components/Text/Text"
 import { useCurrentUser } from "hooks/useCurrentUser"
 import { useAppNavigation } from "navigation/useAppNavigation"
@@ -37,6 +38,7 @@ export function HomeIntro({
           <EmergencyButton />
         )}
         <AreaTiles />
+        <ReminderNotice />
       </View>
       <View className="flex-row items-center justify-between gap-3 px-4 pt-2">
         <Text role="heading" variant="section" className="shrink">

@@ -1,4 +1,5 @@
 import type { RequestDetail } from "@fusewell/contract"
+import { AppointmentCard } from "components/AppointmentCard/AppointmentCard"
 import { ProblemCard } from "components/ProblemCard/ProblemCard"
 import { QuoteList } from "components/QuoteList/QuoteList"
 import { RequestHistory } from "components/RequestHistory/RequestHistory"
@@ -21,6 +22,7 @@ export function RequestBody({ request }: { request: RequestDetail }) {
             <QuoteActions request={request} quote={quote} state={state} />
           )}
         />
+        <AppointmentCard request={request} />
         <ProblemCard
           request={request}
           siteNote={<SiteNote request={request} />}

@@ -1,6 +1,9 @@
 import { AreaArt } from "components/AreaArt/AreaArt"
+import { AutomaticRemindersSwitch } from "components/AutomaticRemindersSwitch/AutomaticRemindersSwitch"
+import { Card } from "components/Card/Card"
 import { EmptyState } from "components/EmptyState/EmptyState"
 import { Icon } from "components/Icon/Icon"
+import { ReminderNotice } from "components/ReminderNotice/ReminderNotice"
 import { StatusLine } from "components/StatusLine/StatusLine"
 import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
@@ -112,6 +115,10 @@ export function MyDay({
           action={{ label: t("day.showTeam"), onPress: onShowTeam }}
         />
       )}
+      <Card hasRows className="mt-1.5">
+        <AutomaticRemindersSwitch />
+      </Card>
+      <ReminderNotice />
     </ScrollView>
   )
 }
