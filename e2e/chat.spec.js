@@ -9,6 +9,7 @@ import { test as baseTest, expect } from "./support/fixtures"
 import { createPhotoFile } from "./support/photos"
 
 const GREETING = "Good morning, how can we help?"
+const OFFLINE_TEXT = "No signal down here"
 const PENDING_LABEL = "Pending · sends when you're online"
 
 const test = baseTest.extend({
@@ -38,6 +39,15 @@ function getExactText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true })
 }
 
+function createLines(count) {
+  return Array.from({ length: count }, (_, index) => `Line ${index + 1}`)
+}
+
+async function sendOffline(phone, text) {
+  await phone.setOnline(false)
+  await typeAndSend(phone.page, text)
+}
+
 async function attachPhoto(phone) {
   await phone.page.getByRole("button", { name: "Add a photo" }).click()
   await phone.pickPhotos(
@@ -54,16 +64,15 @@ test("acceptance check 9: an offline message is pending, then sent exactly once"
   listMessages,
 }) => {
   const { page } = phone
-  await phone.setOnline(false)
-  await typeAndSend(page, "No signal down here")
+  await sendOffline(phone, OFFLINE_TEXT)
   await expect(getExactText(page, PENDING_LABEL)).toBeVisible()
 
   await phone.setOnline(true)
 
   await expect(getExactText(page, "Sent")).toBeVisible()
-  await expect(getExactText(page, "No signal down here")).toHaveCount(1)
+  await expect(getExactText(page, OFFLINE_TEXT)).toHaveCount(1)
   expect(await listMessages()).toMatchObject([
-    { text: "No signal down here" },
+    { text: OFFLINE_TEXT },
     { text: GREETING },
   ])
 })
@@ -73,8 +82,7 @@ test("a pending message survives a restart while offline", async ({
   listMessages,
 }) => {
   const { page } = phone
-  await phone.setOnline(false)
-  await typeAndSend(page, "No signal down here")
+  await sendOffline(phone, OFFLINE_TEXT)
 
   await phone.setAppState("background")
   await phone.restartApp()
@@ -84,7 +92,7 @@ test("a pending message survives a restart while offline", async ({
   await phone.setOnline(true)
 
   await expect(getExactText(page, "Sent")).toBeVisible()
-  await expect(getExactText(page, "No signal down here")).toHaveCount(1)
+  await expect(getExactText(page, OFFLINE_TEXT)).toHaveCount(1)
   expect(await listMessages()).toHaveLength(2)
 })
 
@@ -263,9 +271,7 @@ test("a long thread loads older pages on scroll and jumps back to the latest", a
   customer,
   openPhone,
 }) => {
-  await sendReplies(
-    Array.from({ length: 250 }, (_, index) => `Line ${index + 1}`)
-  )
+  await sendReplies(createLines(250))
   const { page } = await openPhone({ user: customer })
   await openChat(page, "Line 250")
   await getExactText(page, "Line 250").hover()
@@ -278,6 +284,19 @@ test("a long thread loads older pages on scroll and jumps back to the latest", a
   expect(await page.getByText(/^Line \d+$/).count()).toBeLessThan(60)
   await page.getByRole("button", { name: "Jump to latest" }).click()
   await expect(getExactText(page, "Line 250")).toBeInViewport()
+})
+
+test("the composer keeps the focus while replies scroll the thread", async ({
+  phone: { page },
+  sendReplies,
+}) => {
+  const input = page.getByRole("textbox", { name: "Message" })
+  await input.fill("Half a sentence")
+
+  await sendReplies(createLines(30))
+
+  await expect(getExactText(page, "Line 30")).toBeInViewport()
+  await expect(input).toBeFocused()
 })
 
 test.describe("an event outside the open screen", () => {

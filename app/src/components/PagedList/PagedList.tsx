@@ -10,6 +10,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react"
+import { Keyboard } from "react-native"
 import {
   flattenPages,
   type Identified,
@@ -108,7 +109,7 @@ export function PagedList<Item extends Identified>({
       }}
       // Holding the position would hide a new first row, such as an emergency, above the top.
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       {...listProps}
     />

@@ -8,7 +8,7 @@ import { PageFooter } from "components/PagedList/PageFooter"
 import ArrowDown from "lucide-react-native/icons/arrow-down"
 import { memo, useEffect, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { View, type NativeScrollEvent } from "react-native"
+import { Keyboard, View, type NativeScrollEvent } from "react-native"
 import { useLoadOlderMessagesMutation } from "services/api/chatApi"
 import { SHADOWS } from "theme/shadows"
 import type { TimelineRow } from "../buildTimeline"
@@ -96,7 +96,8 @@ export const Timeline = memo(function Timeline({
           setIsScrolledUp(isFarFromEnd(nativeEvent))
         }
         contentContainerStyle={{ paddingBottom: 10 }}
-        keyboardDismissMode="on-drag"
+        tabIndex={0}
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
       />
       {isScrolledUp && (
