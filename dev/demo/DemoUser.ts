@@ -6,6 +6,7 @@ import {
   type SignInResult,
   type TokenPair,
 } from "@fusewell/contract"
+import type { ServerContext } from "@fusewell/server"
 import { differenceInMinutes } from "date-fns/differenceInMinutes"
 import { WebSocket } from "ws"
 import { createApiClient, type ApiClient } from "../apiClient"
@@ -19,6 +20,7 @@ export interface DemoServer {
   url: string
   anonymous: ApiClient
   clock: AdjustableClock
+  db: ServerContext["db"]
   sentMessages: SentMessage[]
 }
 

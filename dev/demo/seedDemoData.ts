@@ -1,6 +1,7 @@
 import { createAccounts } from "./accounts"
 import type { DemoServer } from "./DemoUser"
 import { DEMO_FIRM_DETAILS } from "./firm"
+import { discardPastNotices } from "./queries"
 import { addAgenda } from "./scenarios/agenda"
 import { addRequestsAwaitingCustomer } from "./scenarios/awaitingCustomer"
 import { addRequestsAwaitingStaff } from "./scenarios/awaitingStaff"
@@ -28,6 +29,7 @@ export async function seedDemoData(server: DemoServer): Promise<void> {
   addRequestsAwaitingStaff(demo)
   addAgenda(demo)
   await timeline.runSteps(server.clock)
+  await discardPastNotices(server.db, server.clock.now())
 
   await Promise.all(Object.values(users).map((user) => user.signOut()))
 }

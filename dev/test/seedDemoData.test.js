@@ -42,6 +42,15 @@ describe.each([
     })
   })
 
+  test("leaves no notice to send but future reminders", async () => {
+    const notices = await server.db.query(
+      "SELECT DISTINCT kind, due_at > $1 AS is_future FROM notices",
+      [startTime]
+    )
+
+    expect(notices).toEqual([{ kind: "visit_reminder", is_future: true }])
+  })
+
   test("has visits today for all six technicians", async () => {
     const query = { from: startTime.slice(0, 10), dayCount: 1 }
     const { appointments } = await owner.call("getAgenda", { query })

@@ -68,7 +68,7 @@ export async function createServer(
   const httpServer = tls ? https.createServer(tls, app) : http.createServer(app)
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS
   const socketServer = createSocketServer(httpServer, context)
-  const jobRunner = await startJobRunner(context, databaseUrl)
+  const jobRunner = startJobRunner(context, databaseUrl)
 
   async function drainConnections() {
     const closed = new Promise((resolve) => httpServer.close(resolve))

@@ -11,6 +11,10 @@ export const DEFAULT_LIMITS = {
   maxSocketBufferBytes: 1024 * 1024,
   maxSocketsPerUser: 100,
   socketPingIntervalMs: 30_000,
+  /** How often each process looks for due notices and stalled jobs. */
+  jobPollIntervalMs: 5000,
+  /** A job that stays locked for this long is taken to have lost its worker. */
+  jobLockTimeoutMs: 45_000,
   /** One-time codes for one phone number, or for one account's e-mail addresses. */
   codesPerRecipientPerDay: 20,
   /** Sign-in codes requested from one IPv4 address or IPv6 /64 network. */

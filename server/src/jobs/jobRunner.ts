@@ -1,47 +1,53 @@
-import { parseCronItems, run, type TaskList } from "graphile-worker"
+import { setTimeout as sleep } from "node:timers/promises"
 import type { ServerContext } from "../context"
 import { createPool } from "../db/pool"
-import { convertToApiError } from "../http/errorHandler"
-import { createJobLogger } from "./jobLogger"
-import { schedules, tasks } from "./tasks"
+import { dispatchDueNotices } from "../notices/queue/queueNotices"
+import { unlockStalledJobs } from "./queries"
+import { runWorkers } from "./runWorkers"
 
-const JOB_CONCURRENCY = 4
 const JOB_POOL_SIZE = 4
-
-type UntypedTask = (context: ServerContext, payload: unknown) => Promise<void>
+const RESTART_DELAY_MS = 500
 
 export interface JobRunner {
   stop(): Promise<void>
 }
 
-function createTaskList(context: ServerContext): TaskList {
-  const taskList: TaskList = {}
-  for (const [name, task] of Object.entries(tasks)) {
-    taskList[name] = (payload) =>
-      (task as UntypedTask)(context, payload).catch((error: unknown) => {
-        // The queue stores the message, so it must be a code and not a gateway's text.
-        throw new Error(convertToApiError(error, context.logger).code)
-      })
-  }
-  return taskList
-}
-
-export async function startJobRunner(
+/** Keeps the workers running, and polls for due notices and stalled jobs. */
+export function startJobRunner(
   context: ServerContext,
   databaseUrl: string
-): Promise<JobRunner> {
-  const pool = createPool(databaseUrl, JOB_POOL_SIZE, context.logger)
-  const runner = await run({
-    pgPool: pool,
-    concurrency: JOB_CONCURRENCY,
-    noHandleSignals: true,
-    logger: createJobLogger(context.logger),
-    taskList: createTaskList(context),
-    parsedCronItems: parseCronItems(schedules),
-  })
+): JobRunner {
+  const { db, limits, logger } = context
+  const pool = createPool(databaseUrl, JOB_POOL_SIZE, logger)
+  const controller = new AbortController()
+  const { signal } = controller
+
+  async function repeatUntilStopped(
+    delayMs: number,
+    work: () => Promise<void>
+  ) {
+    while (!signal.aborted) {
+      await work().catch((error: unknown) =>
+        logger.warn({ err: error }, "background work failed")
+      )
+      // An abort rejects the sleep, which ends the loop.
+      await sleep(delayMs, undefined, { signal }).catch(() => undefined)
+    }
+  }
+
+  const loops = [
+    repeatUntilStopped(RESTART_DELAY_MS, () =>
+      runWorkers(context, pool, signal)
+    ),
+    repeatUntilStopped(limits.jobPollIntervalMs, async () => {
+      await unlockStalledJobs(db, limits.jobLockTimeoutMs)
+      await dispatchDueNotices(context)
+    }),
+  ]
   return {
     async stop() {
-      await runner.stop()
+      controller.abort()
+      await Promise.all(loops)
       await pool.end()
     },
   }

@@ -1,14 +1,16 @@
 import { purgeSignInRecords } from "../auth/purgeSignInRecords"
 import type { ServerContext } from "../context"
+import { sendNotice } from "../notices/delivery/sendNotice"
 import { removePhotoFiles } from "../photos/photoFiles"
 import { sweepPhotos } from "../photos/sweepPhotos"
 
-/** A job's payload holds ids only, since it outlives an account's deletion. */
+/** A task must be safe to run twice. Its payload holds ids only, since it outlives an account's deletion. */
 type Task = (context: ServerContext, payload: never) => Promise<void>
 
 export const tasks = {
   purgeSignInRecords,
   removePhotoFiles,
+  sendNotice,
   sweepPhotos,
 } satisfies Record<string, Task>
 

@@ -5,7 +5,9 @@ import type { FirmRecord } from "../firm/queries"
 import type { Mail } from "./types"
 
 const BLOCK_STYLES = {
+  heading: "font-size:24px;font-weight:700;line-height:1.25",
   body: "font-size:16px",
+  callout: `padding:16px;border-radius:12px;background:${COLORS.accentTint};font-size:16px;font-weight:700`,
   highlight: `padding:16px;border-radius:12px;background:${COLORS.accentTint};font-size:28px;font-weight:700;text-align:center`,
   footnote: `font-size:13px;color:${COLORS.secondary}`,
 }

@@ -4,7 +4,8 @@ import type { SmsSender, TextMessage } from "./types"
 const DEFAULT_TIMEOUT_MS = 10_000
 
 // The GSM 03.38 default alphabet and its extension table.
-const GSM_TEXT = /^[\n\r -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€]*$/
+export const GSM_TEXT =
+  /^[\n\r -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€]*$/
 const CODING_GSM = "0"
 const CODING_UCS2 = "2"
 

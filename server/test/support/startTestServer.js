@@ -59,16 +59,24 @@ export async function startTestServer({
   const server = await startLocalServer(dependencies)
   await createFirm(server.db, firm, dependencies.clock.now())
 
+  let closing
+  function close() {
+    closing ??= server.stop()
+    return closing
+  }
+
   return {
     ...shared,
     ...server,
+    /** Stops this server but keeps its database and photos, which `stop` removes. */
+    close,
     /** Starts another server on the same database, clock and senders. The caller stops it. */
     startPeer: async () => ({
       ...shared,
       ...(await startLocalServer(dependencies)),
     }),
     async stop() {
-      await server.stop()
+      await close()
       await database.drop()
       await rm(photoDirectory, { recursive: true, force: true })
     },

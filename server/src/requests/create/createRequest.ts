@@ -1,6 +1,8 @@
 import type { ParsedRouteInput, RequestDetail } from "@fusewell/contract"
 import type { UserContext } from "../../context"
+import type { Transaction } from "../../db/database"
 import { ApiError } from "../../http/ApiError"
+import { raiseEmergencyAlarm } from "../../notices/queue/queueNotices"
 import { getRequest } from "../detail/getRequest"
 import { selectRequestIdByClientId } from "./queries"
 import { storeRequest, storeRequestWithPhotos } from "./storeRequest"
@@ -58,9 +60,17 @@ export function createRequest(
 ): Promise<RequestDetail> {
   const { db, actor } = context
   const input = { ...body, customerId: actor.id }
+  const isEmergency = body.area === "emergency_electrical"
+
+  async function storeInTransaction(tx: Transaction) {
+    const request = await storeRequestWithPhotos(context, tx, input)
+    if (isEmergency) await raiseEmergencyAlarm(context, tx, request)
+    return request
+  }
+
   return createRequestOnce(context, body.clientId, () =>
-    input.photoIds.length === 0
-      ? storeRequest(context, db, input)
-      : db.runTransaction((tx) => storeRequestWithPhotos(context, tx, input))
+    isEmergency || input.photoIds.length > 0
+      ? db.runTransaction(storeInTransaction)
+      : storeRequest(context, db, input)
   )
 }

@@ -6,6 +6,7 @@ import {
 import type { UserContext } from "../../context"
 import type { Transaction } from "../../db/database"
 import { ApiError } from "../../http/ApiError"
+import { queueEventNotices } from "../../notices/queue/queueNotices"
 import { deriveNextStep } from "./deriveNextStep"
 import {
   insertRequestEvent,
@@ -48,7 +49,7 @@ export async function refreshRequest(
   })
 }
 
-/** The last step of every action on a locked request: history, status, next step and live event. */
+/** The last step of every action on a locked request: history, status, next step, notices and live event. */
 export async function recordRequestChange(
   context: UserContext,
   tx: Transaction,
@@ -69,6 +70,7 @@ export async function recordRequestChange(
   }
 
   await insertRequestEvent(tx, request.id, actor.id, change, now)
+  await queueEventNotices(context, tx, request, { kind, details })
   await refreshRequest(tx, request.id, now, {
     status,
     seenBy: actor.role === "staff" ? actor.id : undefined,
