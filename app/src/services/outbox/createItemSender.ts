@@ -1,5 +1,5 @@
 import { accountApi } from "services/api/accountApi"
-import { toApiError } from "services/api/ApiError"
+import { ApiError, toApiError } from "services/api/ApiError"
 import { storeMessage } from "services/api/chatApi"
 import { requestApi } from "services/api/requestApi"
 import { schedulingApi } from "services/api/schedulingApi"
@@ -85,12 +85,25 @@ export function createItemSender(
     return appointmentId
   }
 
+  /** The user may discard an item while its photos upload. */
+  function assertQueued({ clientId }: OutboxItem): void {
+    if (
+      store.getState().outbox.items.some((item) => item.clientId === clientId)
+    )
+      return
+    throw new ApiError({
+      code: "not_found",
+      message: `Outbox item ${clientId} was discarded`,
+    })
+  }
+
   async function uploadAndPost(item: OutboxItem): Promise<string> {
     const photoIds: string[] = []
     // One at a time: on a weak signal, parallel uploads all time out together.
     for (const photo of item.photos) {
       photoIds.push(await attachments.uploadPhoto(photo))
     }
+    assertQueued(item)
     switch (item.kind) {
       case "message":
         return postMessage(item, photoIds[0] ?? null)
