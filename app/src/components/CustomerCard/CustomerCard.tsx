@@ -11,6 +11,7 @@ import Phone from "lucide-react-native/icons/phone"
 import { useAppNavigation } from "navigation/useAppNavigation"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { formatAddress } from "utils/address"
 import { MapsLink } from "./components/MapsLink"
 
 const COORDINATE_DECIMAL_PLACES = 5
@@ -61,7 +62,7 @@ export function CustomerCard({ request }: { request: RequestDetail }) {
       ) : null}
       {address && (
         <MapsLink
-          destination={`${address.line}, ${address.city}`}
+          destination={formatAddress(address)}
           detail={address.accessNotes}
         />
       )}

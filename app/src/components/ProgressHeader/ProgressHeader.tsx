@@ -6,6 +6,7 @@ import { Text } from "components/Text/Text"
 import { useAnnouncement } from "hooks/useAnnouncement"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { formatAddress } from "utils/address"
 import { PROGRESS_STATUSES } from "utils/requestProgress"
 
 const LONG_TITLE_LENGTH = 36
@@ -45,9 +46,7 @@ export function ProgressHeader({
             {title}
           </Text>
           <Text variant="detail" tone="secondary">
-            {address
-              ? `${areaName} · ${address.line}, ${address.city}`
-              : areaName}
+            {address ? `${areaName} · ${formatAddress(address)}` : areaName}
           </Text>
         </View>
         <AreaArt area={area} />

@@ -12,6 +12,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { StatusTone } from "theme/tones"
+import { MAX_CHROME_FONT_SCALE } from "theme/typography"
 import { getQuoteState, type QuoteState } from "utils/quotes"
 import { QuoteLines } from "./components/QuoteLines"
 import { QuotePdfButton } from "./components/QuotePdfButton"
@@ -69,11 +70,12 @@ export function QuoteCard({
           />
         )}
       </View>
-      <View className="-mb-1 -mt-1.5 flex-row items-center gap-3">
-        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2.5 py-1">
+      <View className="-mt-2 pb-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text
             variant={isOpen ? "display" : "hero"}
             tone={isValid ? "primary" : "secondary"}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
             className={clsx(
               "max-w-full",
               state === "replaced" && "line-through"
@@ -81,13 +83,13 @@ export function QuoteCard({
           >
             {formatMoney(quote.amountCents, quote.currency)}
           </Text>
-          <Text variant="detail" tone="secondary" className="max-w-full">
-            {t("includesVat", {
-              amount: formatMoney(quote.vatCents, quote.currency),
-            })}
-          </Text>
+          <QuotePdfButton quote={quote} requestNumber={requestNumber} />
         </View>
-        <QuotePdfButton quote={quote} requestNumber={requestNumber} />
+        <Text variant="detail" tone="secondary" className="-mt-1.5 self-start">
+          {t("includesVat", {
+            amount: formatMoney(quote.vatCents, quote.currency),
+          })}
+        </Text>
       </View>
       {isOpen && quote.isExtraWork && (
         <Text variant="compact" weight="semibold" tone="waiting">

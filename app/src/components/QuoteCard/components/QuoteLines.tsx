@@ -6,7 +6,7 @@ import { useFormat } from "hooks/useFormat"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-const COLLAPSED_LINE_COUNT = 6
+const COLLAPSED_LINE_COUNT = 5
 const THOUSANDTHS_PER_UNIT = 1000
 
 export function QuoteLines({ quote }: { quote: Quote }) {
@@ -23,8 +23,12 @@ export function QuoteLines({ quote }: { quote: Quote }) {
       {visibleLines.map((line, index) => {
         const quantity = line.quantityThousandths / THOUSANDTHS_PER_UNIT
         return (
-          <View key={index} accessible className="flex-row gap-3">
-            <View className="flex-1">
+          <View
+            key={index}
+            accessible
+            className="flex-row flex-wrap justify-end gap-x-3"
+          >
+            <View className="grow basis-3/5">
               <Text variant="compact">{line.description}</Text>
               {quantity !== 1 && (
                 <Text variant="detail" tone="secondary">

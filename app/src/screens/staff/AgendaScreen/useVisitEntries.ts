@@ -6,6 +6,7 @@ import { useVisitProgress } from "hooks/useVisitProgress"
 import { useAppNavigation } from "navigation/useAppNavigation"
 import { AREA_TINTS } from "theme/areaTints"
 import { useTheme } from "theme/ThemeProvider"
+import { formatAddress } from "utils/address"
 
 /** Returns a function that gives what the agenda shows of a visit, and the props that open it. */
 export function useVisitEntries() {
@@ -21,8 +22,7 @@ export function useVisitEntries() {
     const progress = getVisitProgress(appointment)
     const title = getRequestTitle(request)
     const customerName = localizeName(request.customerName)
-    const addressText =
-      request.address && `${request.address.line}, ${request.address.city}`
+    const addressText = request.address && formatAddress(request.address)
     return {
       ...progress,
       title,

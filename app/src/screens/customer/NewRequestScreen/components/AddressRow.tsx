@@ -5,6 +5,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right"
 import MapPin from "lucide-react-native/icons/map-pin"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { formatAddress } from "utils/address"
 import type { Site } from "../useSite"
 
 interface AddressRowProps {
@@ -21,7 +22,7 @@ export function AddressRow({ site, onChooseAddress }: AddressRowProps) {
     if (savedAddress) {
       return {
         title: savedAddress.label,
-        detail: `${savedAddress.line}, ${savedAddress.city}`,
+        detail: formatAddress(savedAddress),
       }
     }
     if (isNewAddress) return { title: t("site.new"), detail: t("site.newHint") }

@@ -6,6 +6,7 @@ import MapPin from "lucide-react-native/icons/map-pin"
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { formatAddress } from "utils/address"
 import type { Site } from "../useSite"
 
 export function AddressSheet({
@@ -23,14 +24,14 @@ export function AddressSheet({
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t("site.choose")}>
       <View role="radiogroup" aria-label={t("site.label")}>
-        {site.addresses?.map(({ id, label, line, city }) => (
+        {site.addresses?.map((address) => (
           <OptionRow
-            key={id}
+            key={address.id}
             icon={MapPin}
-            label={label}
-            description={`${line}, ${city}`}
-            isSelected={id === site.addressId}
-            onPress={() => selectAddress(id)}
+            label={address.label}
+            description={formatAddress(address)}
+            isSelected={address.id === site.addressId}
+            onPress={() => selectAddress(address.id)}
           />
         ))}
         {site.hasCoordinates && (

@@ -5,6 +5,7 @@ import { useKeyboardHeight } from "hooks/useKeyboardHeight"
 import MapPin from "lucide-react-native/icons/map-pin"
 import { useTranslation } from "react-i18next"
 import { MAX_CHROME_FONT_SCALE } from "theme/typography"
+import { formatAddress } from "utils/address"
 import type { Site } from "../useSite"
 
 interface SiteSummaryProps {
@@ -20,7 +21,7 @@ export function SiteSummary({
   const { t } = useTranslation(["newRequest", "common"])
   const isKeyboardOpen = useKeyboardHeight() > 0
   if (!savedAddress || isKeyboardOpen) return null
-  const address = `${savedAddress.line}, ${savedAddress.city}`
+  const address = formatAddress(savedAddress)
 
   return (
     <Touchable

@@ -2,6 +2,7 @@ import type { RequestDetail } from "@fusewell/contract"
 import { IconNote } from "components/IconNote/IconNote"
 import MapPin from "lucide-react-native/icons/map-pin"
 import { useTranslation } from "react-i18next"
+import { formatAddress } from "utils/address"
 
 export function SiteNote({
   request: { address, lat },
@@ -10,7 +11,7 @@ export function SiteNote({
 }) {
   const { t } = useTranslation("requests")
   const lines = [
-    address && `${address.line}, ${address.city}`,
+    address && formatAddress(address),
     address?.accessNotes,
     lat !== null && t("detail.withLocation"),
   ]
