@@ -134,7 +134,7 @@ test("a queued request is discarded after a confirmation", async ({
   await phone.setOnline(true)
   await phone.restartApp()
 
-  await expect(page.getByText("No requests yet")).toBeVisible()
+  await expect(phone.page.getByText("No requests yet")).toBeVisible()
 })
 
 test("a refused request says why, and is sent again with what was typed", async ({

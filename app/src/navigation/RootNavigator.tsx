@@ -85,7 +85,8 @@ const COMMON_SCREENS = (
     <Stack.Screen
       name="PhotoViewer"
       component={PhotoViewerScreen}
-      options={{ animation: "fade" }}
+      // The swipe back on iOS would compete with panning the photo.
+      options={{ animation: "fade", gestureEnabled: false }}
     />
   </>
 )

@@ -1,5 +1,6 @@
 import { Button } from "components/Button/Button"
 import { ConfirmDialog } from "components/ConfirmDialog/ConfirmDialog"
+import { ErrorBanner } from "components/ErrorBanner/ErrorBanner"
 import { FormScreen } from "components/FormScreen/FormScreen"
 import { Header } from "components/Header/Header"
 import { IconButton } from "components/IconButton/IconButton"
@@ -94,6 +95,7 @@ export function NewRequestScreen({
           <>
             <SiteSummary site={site} onPress={changeSite} />
             {!isOnline && <OfflineHint isEmergency={isEmergency} />}
+            <ErrorBanner error={send.error} />
             <Button
               size="footer"
               label={t("send")}
