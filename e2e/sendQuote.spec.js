@@ -34,6 +34,12 @@ const test = baseTest.extend({
     }),
 })
 
+async function listDraftKeys(phone) {
+  return Object.keys(await phone.readStorage()).filter((key) =>
+    key.includes("draft")
+  )
+}
+
 function getField(page, name) {
   return page.getByRole("textbox", { name })
 }
@@ -188,11 +194,7 @@ test("the validity is chosen from a calendar", async ({
   expect((await submitQuote(page)).validUntil).toBe("2027-03-15")
 })
 
-test("a draft survives a restart until it is sent", async ({
-  job,
-  openQuoteForm,
-  submitQuote,
-}) => {
+test("a draft survives a restart", async ({ job, openQuoteForm }) => {
   const phone = await openQuoteForm()
   const { page } = phone
   await getField(page, "Amount").fill("99")
@@ -200,9 +202,34 @@ test("a draft survives a restart until it is sent", async ({
   await openRequest(page, job)
   await page.getByRole("button", { name: "Send quote" }).click()
   await expect(getField(page, "Amount")).toHaveValue("99")
+})
 
-  await submitQuote(page)
-  expect(Object.keys(await phone.readStorage()).join()).not.toContain("draft")
+test("an untouched revision leaves no draft", async ({
+  owner,
+  job,
+  openQuoteForm,
+}) => {
+  await sendQuote(owner, job, { lines: [createQuoteLine("Bracket", 2000)] })
+  const phone = await openQuoteForm("Revise quote")
+  await expect(
+    phone.page.getByRole("button", { name: "Bracket" })
+  ).toBeVisible()
+  await phone.page.getByRole("button", { name: "Back" }).click()
+
+  expect(await listDraftKeys(phone)).toEqual([])
+})
+
+test("a sent quote with lines leaves no draft", async ({
+  openQuoteForm,
+  submitQuote,
+}) => {
+  const phone = await openQuoteForm()
+  await phone.page.getByRole("radio", { name: "Line by line" }).click()
+  await getField(phone.page, "Description").fill("Bracket")
+  await getField(phone.page, "Unit price").fill("10")
+  await submitQuote(phone.page)
+
+  expect(await listDraftKeys(phone)).toEqual([])
 })
 
 test("the send button stays above the keyboard on a small phone", async ({

@@ -18,6 +18,9 @@ import { LineList } from "./LineList"
 import { SendQuoteButton } from "./SendQuoteButton"
 import { ValidityField } from "./ValidityField"
 
+/** Enough for the suggestions or the amount choices below a field. */
+const CARET_MARGIN = 100
+
 interface QuoteComposerProps {
   request: RequestDetail
   firm: Firm
@@ -33,6 +36,7 @@ export function QuoteComposer({ request, firm }: QuoteComposerProps) {
 
   return (
     <FormScreen
+      caretMargin={CARET_MARGIN}
       header={
         <Header
           title={t(`quote.kinds.${kind}`)}
