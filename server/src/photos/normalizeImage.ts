@@ -1,9 +1,12 @@
 import { LIMITS, type PhotoSize } from "@fusewell/contract"
 import { ApiError } from "../http/ApiError"
 
-const MAX_INPUT_PIXELS = 4096 * 4096
+const MAX_STREAMED_PIXELS = 4096 * 4096
+/** Progressive, interlaced and WebP images are decoded in memory as a whole. */
+const MAX_BUFFERED_PIXELS = 2048 * 2048
 const THUMBNAIL_EDGE_PX = 480
-const JPEG_QUALITY = 82
+// Optimized coding saves a few percent but buffers the whole image.
+const JPEG_OPTIONS = { quality: 82, optimizeCoding: false }
 // Checked before decoding, so that sharp's other loaders (SVG, TIFF) never see an upload.
 const JPEG_PNG_OR_WEBP_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s
 
@@ -29,13 +32,19 @@ function throwDamagedImageError(): never {
 
 async function convertImage(file: Buffer): Promise<NormalizedImage> {
   const sharp = await loadSharp()
-  const { width, height } = await sharp(file, { limitInputPixels: false })
+  const { width, height, format, isProgressive } = await sharp(file, {
+    limitInputPixels: false,
+  })
     .metadata()
     .catch(throwDamagedImageError)
-  if (width * height > MAX_INPUT_PIXELS) {
+  const maxPixels =
+    isProgressive || format === "webp"
+      ? MAX_BUFFERED_PIXELS
+      : MAX_STREAMED_PIXELS
+  if (width * height > maxPixels) {
     throw new ApiError(
       "invalid_photo",
-      `file has ${width}×${height} pixels, more than ${MAX_INPUT_PIXELS}`
+      `file has ${width}×${height} pixels, more than ${maxPixels}`
     )
   }
 
@@ -44,7 +53,7 @@ async function convertImage(file: Buffer): Promise<NormalizedImage> {
       .autoOrient()
       .resize(maxEdgePx, maxEdgePx, { fit: "inside", withoutEnlargement: true })
       .flatten({ background: "white" })
-      .jpeg({ quality: JPEG_QUALITY })
+      .jpeg(JPEG_OPTIONS)
       .toBuffer({ resolveWithObject: true })
   }
   const full = await encodeJpeg(file, LIMITS.maxPhotoEdgePx).catch(

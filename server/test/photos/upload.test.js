@@ -106,6 +106,11 @@ test.each([
     await createImage(5000, 5000).png().toBuffer(),
   ],
   [
+    "a 9-megapixel progressive JPEG",
+    "invalid_photo",
+    await createImage(3000, 3000).jpeg({ progressive: true }).toBuffer(),
+  ],
+  [
     "a file over 1.5 MB",
     "payload_too_large",
     padFile(JPEG, LIMITS.maxPhotoBytes + 1),
