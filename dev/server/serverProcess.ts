@@ -58,7 +58,7 @@ export async function buildServer(): Promise<ServerBuild> {
  * Rejects with the process's output when it exits before that.
  */
 export async function startServerProcess(
-  build: ServerBuild,
+  build: Pick<ServerBuild, "entryPath">,
   settings: ServerSettings
 ): Promise<ServerProcess> {
   const postgresVariables = Object.entries(process.env).filter(([name]) =>

@@ -4,6 +4,7 @@ export {
   type FusewellServer,
   type ServerDependencies,
 } from "./createServer"
+export { createDatabase } from "./db/database"
 export { migrateDatabase } from "./db/migrate"
 export { createFirm, type NewFirm } from "./firm/createFirm"
 export { DEFAULT_LIMITS, type ServerLimits } from "./limits"
