@@ -73,7 +73,6 @@ export const common = {
     nextMonth: "Next month",
     time: "Time",
     hourOf: "{{label}}: hour",
-    choose: "Choose {{time}}",
   },
   country: {
     title: "Country code",

@@ -75,7 +75,6 @@ export const common: Translation<"common"> = {
     nextMonth: "Mese successivo",
     time: "Orario",
     hourOf: "{{label}}: ora",
-    choose: "Scegli {{time}}",
   },
   country: {
     title: "Prefisso internazionale",
