@@ -59,7 +59,7 @@ export const booking = {
   },
   confirmed: {
     title: "You're booked",
-    message: "We'll let you know when {{name}} is on the way.",
+    message: "{{name}} will take care of it.",
   },
   otherTimes: {
     open: "Change time",
@@ -101,6 +101,7 @@ export const booking = {
       emptyTitle: "No past appointments",
       emptyMessage: "Finished and cancelled visits are kept here.",
     },
+    toBook: "Waiting for you to choose",
     goHome: "Request a service",
   },
 }

@@ -3,11 +3,10 @@ export const reminders = {
   supportLine: "Support: {{phone}}",
   paused: "Paused",
   offer: {
-    title: "Would you like a reminder?",
-    message: "Your calendar can alert you an hour before the visit.",
+    message: "Want a reminder an hour before?",
     add: "Add to calendar",
     added:
-      "You'll get an alert an hour before. If the visit changes, opening the app updates it.",
+      "Your calendar will alert you an hour before. If the visit changes, opening the app updates it.",
   },
   visit: {
     label: "Calendar reminder",

@@ -61,10 +61,10 @@ export const booking: Translation<"booking"> = {
   },
   confirmed: {
     title: "Visita prenotata",
-    message: "Ti avvisiamo quando {{name}} sta arrivando.",
+    message: "Se ne occuperà {{name}}.",
   },
   otherTimes: {
-    open: "Cambia ora",
+    open: "Altro orario",
     title: "Chiedi un altro orario",
     message: "Dicci quando ti fa comodo e ti proporremo nuovi orari.",
     keepsVisit:
@@ -104,6 +104,7 @@ export const booking: Translation<"booking"> = {
       emptyTitle: "Nessun appuntamento passato",
       emptyMessage: "Qui trovi le visite concluse e quelle annullate.",
     },
+    toBook: "Da prenotare",
     goHome: "Richiedi un intervento",
   },
 }

@@ -5,8 +5,7 @@ export const reminders: Translation<"reminders"> = {
   supportLine: "Assistenza: {{phone}}",
   paused: "In pausa",
   offer: {
-    title: "Vuoi un promemoria?",
-    message: "Il tuo calendario può avvisarti un'ora prima della visita.",
+    message: "Vuoi un promemoria un'ora prima?",
     add: "Aggiungi al calendario",
     added:
       "Riceverai un avviso un'ora prima. Se la visita cambia, si aggiorna quando apri l'app.",

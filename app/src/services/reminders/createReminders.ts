@@ -1,5 +1,6 @@
 import type { Appointment } from "@fusewell/contract"
 import type { EngineContext } from "services/engine/types"
+import type { RootState } from "store/types"
 import type { PlanResult } from "./applyPlan"
 import { createReconciler } from "./createReconciler"
 import { fetchAppointments } from "./fetchAppointments"
@@ -15,6 +16,17 @@ function createTaskQueue() {
     lastTask = result
     return result
   }
+}
+
+/** Detects the changes that no engine trigger follows. */
+function needsSync(state: RootState, previousState: RootState): boolean {
+  // The notes depend on the session's firm and language.
+  if (state.session !== previousState.session) return true
+  // Without a socket, the user's own booking or cancellation causes no change event.
+  return (
+    !state.device.isConnected &&
+    state.api.mutations !== previousState.api.mutations
+  )
 }
 
 /** Keeps the device calendar in step with the appointments. A calendar failure is reported in the store. */
@@ -118,12 +130,11 @@ export function createReminders(context: EngineContext) {
 
   function start(): void {
     void enqueueCalendarTask(() => reconcileCalendar())
-    // The notes depend on the session's firm and language, which can change without a trigger.
-    let { session } = store.getState()
+    let state = store.getState()
     unsubscribeFromStore = store.subscribe(() => {
-      const previousSession = session
-      session = store.getState().session
-      if (session !== previousSession) void sync()
+      const previousState = state
+      state = store.getState()
+      if (needsSync(state, previousState)) void sync()
     })
   }
 

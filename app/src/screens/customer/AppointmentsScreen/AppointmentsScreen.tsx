@@ -1,13 +1,18 @@
 import { EmptyState } from "components/EmptyState/EmptyState"
 import { PagedList } from "components/PagedList/PagedList"
 import { ReminderNotice } from "components/ReminderNotice/ReminderNotice"
+import { RequestRow } from "components/RequestRow/RequestRow"
 import { Screen } from "components/Screen/Screen"
+import { SectionLabel } from "components/SectionLabel/SectionLabel"
 import { SegmentedControl } from "components/SegmentedControl/SegmentedControl"
 import { TabHeader } from "components/TabHeader/TabHeader"
 import { usePrefetch } from "hooks/usePrefetch"
 import { useAppNavigation } from "navigation/useAppNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { flattenPages } from "services/api/paging"
+import { useListRequestsInfiniteQuery } from "services/api/requestApi"
 import { useListAppointmentsInfiniteQuery } from "services/api/schedulingApi"
 import { AppointmentItem } from "./components/AppointmentItem"
 
@@ -28,6 +33,27 @@ export function AppointmentsScreen() {
     }),
     past: useListAppointmentsInfiniteQuery({ query: { period: "past" } }),
   }
+  const openRequests = useListRequestsInfiniteQuery({
+    query: { status: "open" },
+  })
+  const requestsToBook = flattenPages(openRequests.currentData).items.filter(
+    ({ nextStep }) => nextStep === "choose_slot"
+  )
+  const showsOffers = period === "upcoming" && requestsToBook.length > 0
+
+  const header = (
+    <>
+      <ReminderNotice className="mx-4 my-1.5" />
+      {showsOffers && (
+        <View className="py-2">
+          <SectionLabel label={t("list.toBook")} className="px-4" />
+          {requestsToBook.map((request) => (
+            <RequestRow key={request.id} request={request} />
+          ))}
+        </View>
+      )}
+    </>
+  )
 
   return (
     <Screen>
@@ -46,17 +72,19 @@ export function AppointmentsScreen() {
         key={period}
         query={queries[period]}
         contentContainerStyle={LIST_PADDING}
-        header={<ReminderNotice className="mx-4 my-1.5" />}
+        header={header}
         emptyState={
-          <EmptyState
-            picture="calendar"
-            title={t(`list.${period}.emptyTitle`)}
-            message={t(`list.${period}.emptyMessage`)}
-            action={{
-              label: t("list.goHome"),
-              onPress: () => navigation.navigate("Tabs", { screen: "Home" }),
-            }}
-          />
+          showsOffers ? null : (
+            <EmptyState
+              picture="calendar"
+              title={t(`list.${period}.emptyTitle`)}
+              message={t(`list.${period}.emptyMessage`)}
+              action={{
+                label: t("list.goHome"),
+                onPress: () => navigation.navigate("Tabs", { screen: "Home" }),
+              }}
+            />
+          )
         }
         renderItem={({ item }) => <AppointmentItem appointment={item} />}
         onItemVisible={({ requestId }) => prefetchRequest(requestId)}

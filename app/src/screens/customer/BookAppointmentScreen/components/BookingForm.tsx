@@ -1,4 +1,5 @@
 import type { RequestDetail } from "@fusewell/contract"
+import { useIsFocused } from "@react-navigation/native"
 import { Banner } from "components/Banner/Banner"
 import { Button } from "components/Button/Button"
 import { EmptyState } from "components/EmptyState/EmptyState"
@@ -25,6 +26,7 @@ export function BookingForm({ request }: { request: RequestDetail }) {
   const { t } = useTranslation(["booking", "errors", "requests"])
   const navigation = useAppNavigation()
   const { formatDate, formatTime, formatDayTime } = useFormat()
+  const isFocused = useIsFocused()
   const isOnline = useIsOnline()
   const otherTimesSheet = useDisclosure()
   const [declineSlots, decline] = useDeclineSlotsMutation()
@@ -35,12 +37,12 @@ export function BookingForm({ request }: { request: RequestDetail }) {
   const hasSlots = booking.bookableSlots.length > 0 || confirmAction.isBusy
 
   useEffect(() => {
-    if (!bookedAppointmentId) return
+    if (!bookedAppointmentId || !isFocused) return
     navigation.replace("BookingConfirmed", {
       requestId,
       appointmentId: bookedAppointmentId,
     })
-  }, [navigation, requestId, bookedAppointmentId])
+  }, [navigation, requestId, bookedAppointmentId, isFocused])
 
   async function declineOffer(reason: string) {
     await declineSlots({ params: { id: requestId }, body: { reason } }).unwrap()

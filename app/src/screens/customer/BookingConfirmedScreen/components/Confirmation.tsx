@@ -12,7 +12,6 @@ import { useAnnouncement } from "hooks/useAnnouncement"
 import { useAppointmentStatus } from "hooks/useAppointmentStatus"
 import { useCalendarSetup } from "hooks/useCalendarSetup"
 import { useVisitReminder } from "hooks/useVisitReminder"
-import BellRing from "lucide-react-native/icons/bell-ring"
 import CalendarCheck from "lucide-react-native/icons/calendar-check"
 import CalendarPlus from "lucide-react-native/icons/calendar-plus"
 import { useTranslation } from "react-i18next"
@@ -38,6 +37,9 @@ export function Confirmation({ appointment, onDone }: ConfirmationProps) {
 
   const footer = isOffered ? (
     <>
+      <Text variant="compact" tone="secondary" className="pb-0.5 text-center">
+        {t("reminders:offer.message")}
+      </Text>
       <Button
         size="footer"
         icon={CalendarPlus}
@@ -79,13 +81,6 @@ export function Confirmation({ appointment, onDone }: ConfirmationProps) {
           <VisitSubject request={appointment.request} />
         </View>
       </Card>
-      {isOffered && (
-        <Banner
-          icon={BellRing}
-          title={t("reminders:offer.title")}
-          message={t("reminders:offer.message")}
-        />
-      )}
       {!isOffered && addedTitle ? (
         <Banner
           tone="good"
