@@ -3,7 +3,14 @@ import {
   createTracePattern,
   listMatchingTables,
 } from "../server/test/support/erasure"
-import { getField, openProfile, pressButton } from "./support/account"
+import {
+  getField,
+  openProfile,
+  pressButton,
+  fillFields,
+  signInByPhone,
+} from "./support/account"
+import { addReminder, expectCalendar } from "./support/booking"
 import { expect, test } from "./support/fixtures"
 
 async function typeConfirmation(page, word) {
@@ -16,6 +23,28 @@ async function deleteAccount(page) {
   await pressButton(page, "Delete my account")
 }
 
+test("acceptance check 11: deletion removes the reminders, and signing in again starts an empty account", async ({
+  server,
+  owner,
+  openPhone,
+}) => {
+  const customer = await createMarkedCustomer(server, owner)
+  const phone = await openPhone({ user: customer })
+  await addReminder(phone)
+
+  await deleteAccount(phone.page)
+
+  await expectCalendar(phone, [])
+  await signInByPhone(phone.page, server, customer.phone)
+  await fillFields(phone.page, {
+    "Full name": "Anna Ferri",
+    "Street and number": "Via Marsala 8",
+    "Town or city": "Imola",
+  })
+  await pressButton(phone.page, "Save and continue")
+  await expect(phone.page.getByText("No requests yet")).toBeVisible()
+})
+
 test("deletion leaves no trace on the phone or in the database", async ({
   server,
   owner,
@@ -27,6 +56,7 @@ test("deletion leaves no trace on the phone or in the database", async ({
   const storage = expect.poll(async () =>
     JSON.stringify(await phone.readStorage())
   )
+  await addReminder(phone)
   const download = phone.page.waitForEvent("download")
   await openProfile(phone.page, "Privacy and Security", "Download my data")
   await download
@@ -36,6 +66,8 @@ test("deletion leaves no trace on the phone or in the database", async ({
   await deleteAccount(phone.page)
 
   await storage.not.toMatch(tracePattern)
+  await storage.not.toContain(customer.upcomingVisit.id)
+  await storage.not.toContain(customer.id)
   await expect.poll(() => phone.listFilePaths()).toEqual([])
   await expect.poll(() => phone.readTokens()).toBeNull()
   expect(await listMatchingTables(server, tracePattern)).toEqual([])

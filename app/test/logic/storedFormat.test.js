@@ -3,6 +3,7 @@ import { messageDraftSchema } from "screens/common/ChatScreen/messageDraft"
 import { finishDraftSchema } from "screens/staff/FinishVisitScreen/finishForm"
 import { quoteValuesSchema } from "screens/staff/SendQuoteScreen/quoteForm"
 import { accountApi } from "services/api/accountApi"
+import { getFingerprint } from "services/reminders/reminderEvent"
 import { storedDraftSchema } from "hooks/useRequestDrafts"
 import { describe, expect, test } from "vitest"
 import { launchStandInPhone } from "../../../dev/test/support/standInPhone"
@@ -56,6 +57,30 @@ describe("storage written by release 1.0", () => {
     ]
 
     expect(results.flatMap(({ error }) => error?.issues ?? [])).toEqual([])
+  })
+
+  test("keeps its reminder settings", async () => {
+    const phone = await launchUpgradedPhone()
+
+    await phone.engine.reminders.sync()
+
+    expect(phone.state.reminders.settings.calendarId).toBe("work")
+  })
+
+  test("keeps a reminder that still matches its event", async () => {
+    const phone = await launchUpgradedPhone()
+    const fingerprint = getFingerprint({
+      title: "Technical service appointment",
+      notes: "Via dei Tigli 14, Bologna\nSupport: +39 051 123 4567",
+      start: "2027-03-02T08:00:00.000Z",
+      end: "2027-03-02T09:00:00.000Z",
+    })
+
+    await phone.engine.reminders.sync()
+
+    expect(phone.state.reminders.items).toMatchObject([
+      { eventId: "412", fingerprint, isRemoving: false },
+    ])
   })
 
   test.each([
