@@ -10,14 +10,22 @@ import { expect, test as baseTest } from "./support/fixtures"
 import { getVisibleText, openRequest } from "./support/office"
 
 const test = baseTest.extend({
-  serviceRequest: async ({ customer }, use) =>
-    use(await createRequest(customer)),
-  openDetail: ({ customer, serviceRequest, openPhone }, use) =>
-    use(async () => {
-      const phone = await openPhone({ user: customer })
-      await openRequest(phone.page, serviceRequest)
-      return phone
-    }),
+  /** One request, with what the office does to it and the customer's view of it. */
+  async job({ customer, owner, openPhone }, use) {
+    const request = await createRequest(customer)
+    await use({
+      number: request.number,
+      sendQuote: (body) => sendQuote(owner, request, body),
+      getRequest: () => getRequest(owner, request),
+      listMessages: () =>
+        owner.call("listMessages", { params: { id: request.threadId } }),
+      async openDetail() {
+        const phone = await openPhone({ user: customer })
+        await openRequest(phone.page, request)
+        return phone
+      },
+    })
+  },
 })
 
 function getButton({ page }, name) {
@@ -25,12 +33,10 @@ function getButton({ page }, name) {
 }
 
 test("a quote appears on the open request, and Accept marks it accepted", async ({
-  owner,
-  serviceRequest,
-  openDetail,
+  job,
 }) => {
-  const phone = await openDetail()
-  await sendQuote(owner, serviceRequest, { amountCents: 25_000 })
+  const phone = await job.openDetail()
+  await job.sendQuote({ amountCents: 25_000 })
   await expect(
     getVisibleText(phone.page, "Quoted · €250.00 to review")
   ).toBeVisible()
@@ -38,16 +44,14 @@ test("a quote appears on the open request, and Accept marks it accepted", async 
   await getButton(phone, "Accept").click()
 
   await expect(getVisibleText(phone.page, /^Accepted$/)).toBeVisible()
-  const { quotes } = await getRequest(owner, serviceRequest)
+  const { quotes } = await job.getRequest()
   expect(quotes).toMatchObject([{ status: "accepted" }])
 })
 
 test("the card shows total, VAT, lines, notes and validity", async ({
-  owner,
-  serviceRequest,
-  openDetail,
+  job,
 }) => {
-  await sendQuote(owner, serviceRequest, {
+  await job.sendQuote({
     lines: [
       {
         description: "Socket",
@@ -60,7 +64,7 @@ test("the card shows total, VAT, lines, notes and validity", async ({
     validUntil: "2027-03-20",
   })
 
-  const { page } = await openDetail()
+  const { page } = await job.openDetail()
 
   for (const text of [
     "€36.67",
@@ -77,76 +81,60 @@ test("the card shows total, VAT, lines, notes and validity", async ({
 })
 
 test("declining a quote closes the request with the reason", async ({
-  owner,
-  serviceRequest,
-  openDetail,
+  job,
 }) => {
-  await sendQuote(owner, serviceRequest)
-  const phone = await openDetail()
+  await job.sendQuote()
+  const phone = await job.openDetail()
 
   await getButton(phone, "Decline").click()
   await phone.page.getByRole("radio", { name: "Too expensive" }).click()
   await getButton(phone, "Decline quote").click()
 
   await expect(getButton(phone, "Request again")).toBeVisible()
-  const { status, history } = await getRequest(owner, serviceRequest)
+  const { status, history } = await job.getRequest()
   expect(status).toBe("declined")
   expect(history.at(-1).reason).toBe("Too expensive")
 })
 
 test("Ask for changes posts to the chat and leaves the quote open", async ({
-  owner,
-  serviceRequest,
-  openDetail,
+  job,
 }) => {
-  await sendQuote(owner, serviceRequest)
-  const phone = await openDetail()
+  await job.sendQuote()
+  const phone = await job.openDetail()
 
   await getButton(phone, "Ask for changes").click()
   await expect(getField(phone.page, "Message")).toBeFocused()
   await phone.page.keyboard.type("the brand")
   await getButton(phone, "Send message").click()
 
-  await expect
-    .poll(() =>
-      owner.call("listMessages", { params: { id: serviceRequest.threadId } })
-    )
-    .toMatchObject({
-      items: [
-        { text: "About the €250.00 quote, I'd like to change: the brand" },
-      ],
-    })
-  const { quotes } = await getRequest(owner, serviceRequest)
+  await expect.poll(job.listMessages).toMatchObject({
+    items: [{ text: "About the €250.00 quote, I'd like to change: the brand" }],
+  })
+  const { quotes } = await job.getRequest()
   expect(quotes).toMatchObject([{ status: "sent" }])
 })
 
 test("an expired quote cannot be accepted, and offers to ask for a new one", async ({
   server,
-  owner,
-  serviceRequest,
-  openDetail,
+  job,
 }) => {
-  await sendQuote(owner, serviceRequest, {
+  await job.sendQuote({
     amountCents: 25_000,
     validUntil: "2027-03-02",
   })
   server.clock.setTime("2027-03-03T08:00:00Z")
 
-  const phone = await openDetail()
+  const phone = await job.openDetail()
 
   await expect(phone.page.getByText("Expired on 2 Mar")).toBeVisible()
   await expect(getButton(phone, "Ask for a new quote")).toBeVisible()
   await expect(getButton(phone, "Accept")).toBeHidden()
 })
 
-test("a replaced quote can be read but not answered", async ({
-  owner,
-  serviceRequest,
-  openDetail,
-}) => {
-  await sendQuote(owner, serviceRequest, { amountCents: 25_000 })
-  await sendQuote(owner, serviceRequest, { amountCents: 22_000 })
-  const phone = await openDetail()
+test("a replaced quote can be read but not answered", async ({ job }) => {
+  await job.sendQuote({ amountCents: 25_000 })
+  await job.sendQuote({ amountCents: 22_000 })
+  const phone = await job.openDetail()
 
   await getButton(phone, "Show 1 earlier quote").click()
 
@@ -156,13 +144,11 @@ test("a replaced quote can be read but not answered", async ({
 
 test("an accepted quote for extra work adds to the agreed total", async ({
   customer,
-  owner,
-  serviceRequest,
-  openDetail,
+  job,
 }) => {
-  await acceptQuote(customer, await sendQuote(owner, serviceRequest))
-  await sendQuote(owner, serviceRequest, { amountCents: 8000 })
-  const phone = await openDetail()
+  await acceptQuote(customer, await job.sendQuote())
+  await job.sendQuote({ amountCents: 8000 })
+  const phone = await job.openDetail()
   await expect(
     phone.page.getByText("on top of what was already agreed")
   ).toBeVisible()
@@ -172,13 +158,9 @@ test("an accepted quote for extra work adds to the agreed total", async ({
   await expect(getVisibleText(phone.page, /^€330\.00$/)).toBeVisible()
 })
 
-test("a quote cannot be answered offline, and says so", async ({
-  owner,
-  serviceRequest,
-  openDetail,
-}) => {
-  await sendQuote(owner, serviceRequest)
-  const phone = await openDetail()
+test("a quote cannot be answered offline, and says so", async ({ job }) => {
+  await job.sendQuote()
+  const phone = await job.openDetail()
 
   await phone.setOnline(false)
 
@@ -190,12 +172,10 @@ test("a quote cannot be answered offline, and says so", async ({
 })
 
 test("a failed acceptance is explained and can be repeated", async ({
-  owner,
-  serviceRequest,
-  openDetail,
+  job,
 }) => {
-  await sendQuote(owner, serviceRequest)
-  const phone = await openDetail()
+  await job.sendQuote()
+  const phone = await job.openDetail()
   await phone.page.route("**/accept", (route) => route.abort(), { times: 1 })
 
   await getButton(phone, "Accept").click()
@@ -205,21 +185,15 @@ test("a failed acceptance is explained and can be repeated", async ({
   await expect(getVisibleText(phone.page, /^Accepted$/)).toBeVisible()
 })
 
-test("a quote is shared as a PDF", async ({
-  owner,
-  serviceRequest,
-  openDetail,
-}) => {
-  await sendQuote(owner, serviceRequest)
-  const phone = await openDetail()
+test("a quote is shared as a PDF", async ({ job }) => {
+  await job.sendQuote()
+  const phone = await job.openDetail()
 
   const [download] = await Promise.all([
     phone.page.waitForEvent("download"),
     getButton(phone, "Save or share as PDF").click(),
   ])
 
-  expect(download.suggestedFilename()).toBe(
-    `Quote-${serviceRequest.number}-1.pdf`
-  )
+  expect(download.suggestedFilename()).toBe(`Quote-${job.number}-1.pdf`)
   expect(await readFile(await download.path(), "latin1")).toMatch(/^%PDF-/)
 })

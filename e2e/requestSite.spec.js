@@ -20,10 +20,13 @@ function getLocationSwitch({ page }) {
   return page.getByRole("switch", { name: "Use my location" })
 }
 
-async function shareLocation(phone) {
+async function startRequestWithLocation(openPhone, customer) {
+  const phone = await openPhone({ user: customer })
+  await startRequest(phone)
   await phone.setCoordinates(COORDINATES)
   await getLocationSwitch(phone).click()
   await expect(phone.page.getByText("Location added")).toBeVisible()
+  return phone
 }
 
 async function typeAddress(phone, { label, line, city, accessNotes }) {
@@ -79,10 +82,7 @@ test("the location replaces the preselected address", async ({
   customer,
   openPhone,
 }) => {
-  const phone = await openPhone({ user: customer })
-  await startRequest(phone)
-
-  await shareLocation(phone)
+  const phone = await startRequestWithLocation(openPhone, customer)
 
   expect(await sendRequest(phone, customer)).toMatchObject({
     addressId: null,
@@ -94,9 +94,7 @@ test("an address can be added to the location", async ({
   customer,
   openPhone,
 }) => {
-  const phone = await openPhone({ user: customer })
-  await startRequest(phone)
-  await shareLocation(phone)
+  const phone = await startRequestWithLocation(openPhone, customer)
 
   await phone.page.getByRole("button", { name: "Add an address" }).click()
   await phone.page.getByRole("radio", { name: "Via dei Tigli" }).click()
@@ -111,9 +109,7 @@ test("turning the location off restores the default address", async ({
   customer,
   openPhone,
 }) => {
-  const phone = await openPhone({ user: customer })
-  await startRequest(phone)
-  await shareLocation(phone)
+  const phone = await startRequestWithLocation(openPhone, customer)
 
   await getLocationSwitch(phone).click()
 

@@ -4,6 +4,7 @@ import {
   type RequestDetail,
   type Slot,
 } from "@fusewell/contract"
+import { formatAddress } from "./address"
 
 export function findConfirmedVisit({
   appointments,
@@ -49,7 +50,7 @@ export function formatSite({
   lat,
   lng,
 }: Pick<RequestDetail, "address" | "lat" | "lng">): string {
-  if (address) return `${address.line}, ${address.city}`
+  if (address) return formatAddress(address)
   return lat === null || lng === null
     ? ""
     : `${lat.toFixed(5)}, ${lng.toFixed(5)}`

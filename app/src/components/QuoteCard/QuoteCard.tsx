@@ -1,8 +1,8 @@
 import type { Quote } from "@fusewell/contract"
 import { clsx } from "clsx"
-import { Button } from "components/Button/Button"
 import { Card } from "components/Card/Card"
 import { SectionLabel } from "components/SectionLabel/SectionLabel"
+import { ShowMoreButton } from "components/ShowMoreButton/ShowMoreButton"
 import { StatusLine } from "components/StatusLine/StatusLine"
 import { Text } from "components/Text/Text"
 import { useDisclosure } from "hooks/useDisclosure"
@@ -105,13 +105,7 @@ export function QuoteCard({
         </View>
       )}
       {!isExpanded && (hasLines || hasNotes) && (
-        <Button
-          variant="text"
-          size="compact"
-          label={t("showDetails")}
-          onPress={details.open}
-          className="-my-3 self-start"
-        />
+        <ShowMoreButton label={t("showDetails")} onPress={details.open} />
       )}
       {renderActions?.(quote, state)}
     </Card>

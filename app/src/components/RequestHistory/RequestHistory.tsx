@@ -1,9 +1,9 @@
 import type { RequestEvent } from "@fusewell/contract"
 import { clsx } from "clsx"
-import { Button } from "components/Button/Button"
 import { Card } from "components/Card/Card"
 import { Icon } from "components/Icon/Icon"
 import { SectionLabel } from "components/SectionLabel/SectionLabel"
+import { ShowMoreButton } from "components/ShowMoreButton/ShowMoreButton"
 import { Text } from "components/Text/Text"
 import { useDisclosure } from "hooks/useDisclosure"
 import { useFormat } from "hooks/useFormat"
@@ -64,12 +64,9 @@ export function RequestHistory({ history }: { history: RequestEvent[] }) {
         ))}
       </View>
       {events.length < history.length && (
-        <Button
-          variant="text"
-          size="compact"
+        <ShowMoreButton
           label={t("history.showAll", { total: history.length })}
           onPress={allEvents.open}
-          className="-my-2.5 self-start"
         />
       )}
     </Card>

@@ -1,5 +1,5 @@
 import { calculateLineNetCents, type Quote } from "@fusewell/contract"
-import { Button } from "components/Button/Button"
+import { ShowMoreButton } from "components/ShowMoreButton/ShowMoreButton"
 import { Text } from "components/Text/Text"
 import { useDisclosure } from "hooks/useDisclosure"
 import { useFormat } from "hooks/useFormat"
@@ -43,12 +43,9 @@ export function QuoteLines({ quote }: { quote: Quote }) {
         )
       })}
       {visibleLines.length < lines.length && (
-        <Button
-          variant="text"
-          size="compact"
+        <ShowMoreButton
           label={t("showAllLines", { total: lines.length })}
           onPress={allLines.open}
-          className="-my-2 self-start"
         />
       )}
       {vatSubtotals.map(({ vatBasisPoints, vatCents }) => (

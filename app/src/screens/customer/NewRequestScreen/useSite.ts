@@ -68,7 +68,9 @@ export function useSite(
     const draft = getValues()
     const isAddressChosen = draft.isNewAddress
       ? hasTypedAddress(draft)
-      : draft.addressId !== defaultAddressId
+      : addresses?.some(
+          ({ id, isDefault }) => id === draft.addressId && !isDefault
+        )
     if (!isAddressChosen) selectAddress(null)
   }
 

@@ -1,6 +1,6 @@
 import { CallSupportButton } from "components/CallSupportButton/CallSupportButton"
-import { Header } from "components/Header/Header"
 import { QueryView } from "components/QueryView/QueryView"
+import { RequestHeader } from "components/RequestHeader/RequestHeader"
 import { RequestSkeleton } from "components/RequestSkeleton/RequestSkeleton"
 import { ScrollScreen } from "components/ScrollScreen/ScrollScreen"
 import { useFormat } from "hooks/useFormat"
@@ -24,12 +24,8 @@ export function RequestDetailScreen({ route }: ScreenProps<"RequestDetail">) {
       isGrouped
       contentClassName="pb-4"
       header={
-        <Header
-          title={
-            request
-              ? t("title", { number: request.number })
-              : t("detail.untitled")
-          }
+        <RequestHeader
+          number={request?.number}
           subtitle={sentTime && t("detail.sent", { time: sentTime })}
           action={<CallSupportButton />}
         />

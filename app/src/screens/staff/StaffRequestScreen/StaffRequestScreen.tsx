@@ -1,10 +1,9 @@
-import { Header } from "components/Header/Header"
 import { QueryView } from "components/QueryView/QueryView"
+import { RequestHeader } from "components/RequestHeader/RequestHeader"
 import { RequestSkeleton } from "components/RequestSkeleton/RequestSkeleton"
 import { ScrollScreen } from "components/ScrollScreen/ScrollScreen"
 import { useRequestWording } from "hooks/useRequestWording"
 import type { ScreenProps } from "navigation/types"
-import { useTranslation } from "react-i18next"
 import { isGoneError } from "services/api/ApiError"
 import { useGetOfficeDetailQuery } from "services/api/officeApi"
 import { useGetRequestQuery } from "services/api/requestApi"
@@ -16,7 +15,6 @@ import { useMarkSeen } from "./useMarkSeen"
 import { useRequestDialogs } from "./useRequestDialogs"
 
 export function StaffRequestScreen({ route }: ScreenProps<"RequestDetail">) {
-  const { t } = useTranslation("requests")
   const { localizeName } = useRequestWording()
   const params = { id: route.params.requestId }
   const query = useGetRequestQuery({ params })
@@ -31,12 +29,8 @@ export function StaffRequestScreen({ route }: ScreenProps<"RequestDetail">) {
       isGrouped
       contentClassName="pb-4"
       header={
-        <Header
-          title={
-            request
-              ? t("title", { number: request.number })
-              : t("detail.untitled")
-          }
+        <RequestHeader
+          number={request?.number}
           subtitle={request && localizeName(request.customerName)}
           action={
             request && <RequestMenu request={request} dialogs={dialogs} />
