@@ -8,10 +8,12 @@ import { useDisclosure } from "hooks/useDisclosure"
 import { useFormat } from "hooks/useFormat"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { MAX_CHROME_FONT_SCALE } from "theme/typography"
 import { capitalizeText } from "utils/formatter"
 
+/** A narrower window has no room for a long month in the hero size. */
+const MIN_HERO_WINDOW_WIDTH = 360
 const VIEWS = ["mine", "team"] as const
 export type AgendaView = (typeof VIEWS)[number]
 
@@ -30,6 +32,7 @@ export function AgendaHeader({
 }: AgendaHeaderProps) {
   const { t } = useTranslation("agenda")
   const { formatDate } = useFormat()
+  const { width } = useWindowDimensions()
   const calendarSheet = useDisclosure()
   const month = capitalizeText(formatDate(date, "month"))
 
@@ -40,7 +43,11 @@ export function AgendaHeader({
         onPress={calendarSheet.open}
         className="min-h-11 flex-row items-center gap-0.5 pr-1"
       >
-        <Text variant="hero" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+        <Text
+          variant={width < MIN_HERO_WINDOW_WIDTH ? "section" : "hero"}
+          weight="bold"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        >
           {month}
         </Text>
         <Icon icon={ChevronDown} tone="accent" size={18} />

@@ -26,6 +26,8 @@ interface MyDayProps extends Pick<TechnicianDay, "visits" | "timeOff"> {
   /** The current minute of the day, when the day is today. */
   nowMin: number | null
   getVisitEntry: GetVisitEntry
+  /** Draws a smaller empty state. */
+  isCompact: boolean
   onShowTeam: () => void
 }
 
@@ -76,6 +78,7 @@ export function MyDay({
   timeOff,
   nowMin,
   getVisitEntry,
+  isCompact,
   onShowTeam,
 }: MyDayProps) {
   const { t } = useTranslation("agenda")
@@ -109,6 +112,7 @@ export function MyDay({
       ))}
       {rows.length === 0 && (
         <EmptyState
+          isCompact={isCompact}
           picture="calendar"
           title={t("day.emptyTitle")}
           message={t("day.emptyMessage")}
