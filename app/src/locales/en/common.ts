@@ -11,7 +11,6 @@ export const common = {
     close: "Close",
     confirm: "Confirm",
     continue: "Continue",
-    delete: "Delete",
     discard: "Discard",
     dismiss: "Dismiss",
     done: "Done",
@@ -22,7 +21,6 @@ export const common = {
     remove: "Remove",
     retry: "Try again",
     save: "Save",
-    send: "Send",
     view: "View",
   },
   area: {

@@ -13,7 +13,6 @@ export const common: Translation<"common"> = {
     close: "Chiudi",
     confirm: "Conferma",
     continue: "Continua",
-    delete: "Elimina",
     discard: "Scarta",
     dismiss: "Ignora",
     done: "Fatto",
@@ -24,7 +23,6 @@ export const common: Translation<"common"> = {
     remove: "Rimuovi",
     retry: "Riprova",
     save: "Salva",
-    send: "Invia",
     view: "Vedi",
   },
   area: {
