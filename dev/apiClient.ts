@@ -6,7 +6,7 @@ import {
   type RouteResponse,
 } from "@fusewell/contract"
 
-type CallInput<Name extends RouteName> = Partial<RouteInput<Name>> & {
+export type CallInput<Name extends RouteName> = Partial<RouteInput<Name>> & {
   file?: Blob
 }
 
