@@ -43,14 +43,15 @@ export function AppointmentCard({ request }: { request: RequestDetail }) {
       ) : (
         <SectionLabel label={t("card.label")} className="-mb-1" />
       )}
+      {firstSlot && (
+        <OfferPrompt firstSlot={firstSlot} slotCount={slots.length} />
+      )}
+      {firstSlot && visit && <View className="h-px bg-hairline" />}
       {visit && <VisitSummary appointment={visit} status={getStatus(visit)} />}
       {visit?.isChangeRequested && visit.stage !== "started" && (
         <Text variant="compact" tone="secondary">
           {t("card.keepsVisit")}
         </Text>
-      )}
-      {firstSlot && (
-        <OfferPrompt firstSlot={firstSlot} slotCount={slots.length} />
       )}
       {visit && <ReminderNotice />}
       {latestVisit && (

@@ -53,7 +53,7 @@ export const booking = {
     offline: "You're offline. Booking needs a connection.",
     lost: "It wasn't booked. Pick another time.",
     lostLast: "Sorry, it wasn't booked.",
-    emptyTitle: "No times to choose from",
+    emptyTitle: "No free times left",
     emptyMessage: "Your request shows what happens next.",
     back: "Back to the request",
   },

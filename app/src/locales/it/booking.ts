@@ -55,7 +55,7 @@ export const booking: Translation<"booking"> = {
     offline: "Sei offline. Per prenotare serve una connessione.",
     lost: "Non è stato prenotato. Scegline un altro.",
     lostLast: "Ci dispiace, non è stato prenotato.",
-    emptyTitle: "Nessun orario da scegliere",
+    emptyTitle: "Nessun orario libero",
     emptyMessage: "Nella richiesta trovi il prossimo passo.",
     back: "Torna alla richiesta",
   },

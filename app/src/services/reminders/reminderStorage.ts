@@ -74,10 +74,10 @@ export function createReminderStorage(storage: KeyValueStorage) {
 
   /** Null for `isEnabled` removes the choice. */
   function saveChoice(appointmentId: string, isEnabled: boolean | null): void {
-    const choices = { ...readSettings().choices }
-    if (isEnabled === null) delete choices[appointmentId]
-    else choices[appointmentId] = isEnabled
-    updateSettings({ choices })
+    const choices = new Map(Object.entries(readSettings().choices))
+    if (isEnabled === null) choices.delete(appointmentId)
+    else choices.set(appointmentId, isEnabled)
+    updateSettings({ choices: Object.fromEntries(choices) })
   }
 
   return {
