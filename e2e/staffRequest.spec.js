@@ -1,3 +1,6 @@
+import { millisecondsInMinute } from "date-fns/constants"
+import { dispatchDueNotices } from "../server/src/notices/queue/queueNotices"
+import { DeliveryError } from "../server/src/senders/DeliveryError"
 import {
   createRequest,
   getRequest,
@@ -85,6 +88,23 @@ test("an earlier job opens from the request", async ({
   await openRequest(page, job)
 
   await expect(page.getByRole("heading", { name: job.title })).toBeVisible()
+})
+
+test("a notice that the gateway refused shows on the request", async ({
+  server,
+  owner,
+  job,
+  phone: { page },
+}) => {
+  server.context.smsSender.sendSms = () =>
+    Promise.reject(new DeliveryError("sms_unreachable"))
+  await sendQuote(owner, job)
+  server.clock.advanceTime(millisecondsInMinute)
+  await dispatchDueNotices(server.context)
+
+  await expect(
+    page.getByText("Our text hasn't reached Anna Ferri")
+  ).toBeVisible()
 })
 
 test("urgency is raised and lowered", async ({ phone: { page } }) => {

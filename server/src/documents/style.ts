@@ -1,7 +1,7 @@
 import path from "node:path"
 import { SERVER_DIRECTORY } from "../paths"
 
-// pdfkit decodes a font's layout tables for every document, which triples its memory use, so
+// pdfkit decodes a font's layout tables for every document, which dominates its memory use, so
 // these copies have none: pyftsubset --unicodes='*' --layout-features='' --no-hinting
 const FONT_DIRECTORY = path.join(SERVER_DIRECTORY, "assets/fonts")
 const MEDIUM_FONT = path.join(FONT_DIRECTORY, "Montserrat-Medium.ttf")
