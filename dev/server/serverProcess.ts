@@ -66,7 +66,7 @@ export async function startServerProcess(
   )
   const child = spawn(
     process.execPath,
-    ["--enable-source-maps", build.entryPath],
+    ["--enable-source-maps", "--max-old-space-size=1024", build.entryPath],
     {
       env: {
         ...Object.fromEntries(postgresVariables),

@@ -22,7 +22,7 @@ CREATE TABLE slots (
   is_declined boolean NOT NULL DEFAULT false
 );
 CREATE INDEX slots_request ON slots (request_id);
-CREATE INDEX slots_start ON slots (start_at) WHERE NOT is_replaced;
+CREATE INDEX slots_start ON slots (start_at);
 
 CREATE TABLE appointments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -47,6 +47,7 @@ CREATE TABLE appointments (
 CREATE INDEX appointments_request ON appointments (request_id, position);
 CREATE INDEX appointments_slot ON appointments (slot_id) WHERE slot_id IS NOT NULL;
 CREATE INDEX appointments_start ON appointments (start_at, id);
+CREATE INDEX appointments_upcoming ON appointments (start_at, id) WHERE status = 'confirmed';
 CREATE INDEX appointments_technician ON appointments (technician_id, start_at, id);
 CREATE UNIQUE INDEX appointments_one_confirmed ON appointments (request_id)
   WHERE status = 'confirmed';

@@ -1,8 +1,29 @@
 import { tzOffset } from "@date-fns/tz"
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants"
+import { LRUCache } from "lru-cache"
 import { ApiError } from "../http/ApiError"
 
 const OFFSET_SUFFIX = /(Z|[+-]\d\d:\d\d)$/
+const CACHED_DAY_COUNT = 4000
+
+/** Holds only UTC days without a clock change. */
+const offsetMinByDay = new LRUCache<string, number>({ max: CACHED_DAY_COUNT })
+
+/** `tzOffset` formats a date through Intl, which is too slow for every time in a list. */
+function getOffsetMin(timeZone: string, timeMs: number): number {
+  const dayIndex = Math.floor(timeMs / millisecondsInDay)
+  const key = `${timeZone} ${dayIndex}`
+  const cachedOffsetMin = offsetMinByDay.get(key)
+  if (cachedOffsetMin !== undefined) return cachedOffsetMin
+
+  const offsetMin = tzOffset(timeZone, new Date(timeMs))
+  const isConstantAllDay = [dayIndex, dayIndex + 1].every(
+    (index) =>
+      tzOffset(timeZone, new Date(index * millisecondsInDay)) === offsetMin
+  )
+  if (isConstantAllDay) offsetMinByDay.set(key, offsetMin)
+  return offsetMin
+}
 
 function formatOffset(offsetMin: number): string {
   const hours = String(Math.floor(Math.abs(offsetMin) / 60)).padStart(2, "0")
@@ -15,9 +36,9 @@ export function formatFirmTime(
   instant: Date | string,
   timeZone: string
 ): string {
-  const date = new Date(instant)
-  const offsetMin = tzOffset(timeZone, date)
-  const wallTime = new Date(date.getTime() + offsetMin * millisecondsInMinute)
+  const timeMs = new Date(instant).getTime()
+  const offsetMin = getOffsetMin(timeZone, timeMs)
+  const wallTime = new Date(timeMs + offsetMin * millisecondsInMinute)
   return wallTime.toISOString().slice(0, 19) + formatOffset(offsetMin)
 }
 
@@ -35,22 +56,16 @@ export function formatFirmDate(
  */
 export function convertWallTime(wallTime: string, timeZone: string): Date {
   const wallTimeMs = Date.parse(`${wallTime}Z`)
-  const offsetBeforeMin = tzOffset(
-    timeZone,
-    new Date(wallTimeMs - millisecondsInDay)
-  )
-  const offsetAfterMin = tzOffset(
-    timeZone,
-    new Date(wallTimeMs + millisecondsInDay)
-  )
+  const offsetBeforeMin = getOffsetMin(timeZone, wallTimeMs - millisecondsInDay)
+  const offsetAfterMin = getOffsetMin(timeZone, wallTimeMs + millisecondsInDay)
 
   function applyOffset(offsetMin: number) {
-    return new Date(wallTimeMs - offsetMin * millisecondsInMinute)
+    return wallTimeMs - offsetMin * millisecondsInMinute
   }
   const validOffsetMin = [offsetBeforeMin, offsetAfterMin].find(
-    (offsetMin) => tzOffset(timeZone, applyOffset(offsetMin)) === offsetMin
+    (offsetMin) => getOffsetMin(timeZone, applyOffset(offsetMin)) === offsetMin
   )
-  return applyOffset(validOffsetMin ?? offsetBeforeMin)
+  return new Date(applyOffset(validOffsetMin ?? offsetBeforeMin))
 }
 
 /**

@@ -1,5 +1,5 @@
 import express, { type Express } from "express"
-import helmet from "helmet"
+import helmet, { type HelmetOptions } from "helmet"
 import { accountHandlers } from "../accounts/routes"
 import { authHandlers } from "../auth/routes"
 import { chatHandlers } from "../chat/routes"
@@ -27,6 +27,21 @@ const handlers: RouteHandlers = {
   ...chatHandlers,
 }
 
+/** No reply is a web page, so the policy allows nothing and the headers that govern pages are off. */
+const SECURITY_HEADERS: HelmetOptions = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+}
+
 /** An empty parameter, as in `?status=&q=boiler`, counts as absent. */
 function parseQueryString(queryString: string | null): Record<string, string> {
   const parameters = [...new URLSearchParams(queryString ?? "")]
@@ -43,7 +58,7 @@ export function createHttpApp(
   app.disable("etag")
   app.disable("x-powered-by")
 
-  app.use(helmet())
+  app.use(helmet(SECURITY_HEADERS))
   app.use((_request, response, next) => {
     response.setHeader("Cache-Control", "no-store")
     next()

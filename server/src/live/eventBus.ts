@@ -1,8 +1,11 @@
+import { setTimeout as sleep } from "node:timers/promises"
 import type { Logger } from "pino"
 import { createBatcher } from "../db/batcher"
 import type { BusEvent } from "./events"
 import { openPeerChannel } from "./peerChannel"
 
+// Under load, events gather during this pause instead of costing a statement each.
+const BATCH_INTERVAL_MS = 10
 const HEARTBEAT_INTERVAL_MS = 5000
 const PEER_TIMEOUT_MS = 3 * HEARTBEAT_INTERVAL_MS
 
@@ -36,9 +39,10 @@ export async function createEventBus(
     },
     onReconnect: () => publish({ kind: "resync" }),
   })
-  const sendToPeers = createBatcher((groups: BusEvent[][]) =>
-    channel.sendEvents(groups.flat())
-  )
+  const sendToPeers = createBatcher(async (groups: BusEvent[][]) => {
+    await channel.sendEvents(groups.flat())
+    await sleep(BATCH_INTERVAL_MS)
+  })
 
   function publish(event: BusEvent) {
     dispatchEvent(event)

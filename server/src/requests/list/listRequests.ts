@@ -12,12 +12,12 @@ import { mapSummary } from "../mapSummary"
 import { listFilterStatuses } from "./filters"
 import {
   hasRequestsBeyondWindow,
+  scanRequests,
   searchTrigramIndex,
   searchWindow,
   selectCustomerRequests,
   selectOpenRequests,
   selectRequestsByStatusAndArea,
-  selectRequestsNeedingStaff,
   type ListCriteria,
   type SortKey,
 } from "./queries"
@@ -28,6 +28,7 @@ type ListQuery = ParsedRouteInput<"listRequests">["query"]
 /** The values of `requests.priority`. */
 const PRIORITY = { normal: 0, urgent: 1, emergency: 2 }
 const MAX_REQUEST_NUMBER = 2 ** 31 - 1
+const TRIGRAM = /[\p{L}\p{N}]{3}/u
 const cursorSchema = z.tuple([
   z.int().min(PRIORITY.normal).max(PRIORITY.emergency),
   z.int32(),
@@ -44,6 +45,11 @@ function getFirstPageKey({ status, area }: ListQuery): SortKey {
 
 /** A common term fills its page from the next few requests; a rare one has few index entries. */
 async function searchInbox(db: Queryable, criteria: ListCriteria) {
+  const isIndexable = criteria.searchPatterns.some((pattern) =>
+    TRIGRAM.test(pattern)
+  )
+  if (!isIndexable) return scanRequests(db, criteria)
+
   const rows = await searchWindow(db, criteria)
   const isComplete =
     rows.length === criteria.rowCount ||
@@ -56,7 +62,7 @@ function selectRows({ db, actor }: UserContext, criteria: ListCriteria) {
   if (actor.role === "customer")
     return selectCustomerRequests(db, actor.id, criteria)
   if (searchPatterns.length > 0) return searchInbox(db, criteria)
-  if (filter === "needs_us") return selectRequestsNeedingStaff(db, criteria)
+  if (filter === "needs_us") return scanRequests(db, criteria)
   if (filter === "open" && !area) return selectOpenRequests(db, criteria)
   return selectRequestsByStatusAndArea(db, criteria)
 }

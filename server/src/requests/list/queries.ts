@@ -1,7 +1,6 @@
 import {
   AREAS,
   isOpenStatus,
-  LIMITS,
   NEXT_STEPS,
   STAFF_STEPS,
   type Area,
@@ -48,14 +47,10 @@ const MATCHES_CRITERIA = `array_position($5::text[], status) IS NOT NULL
   AND array_position($7::text[], get_current_step(next_step, next_step_expires_at, $1)) IS NOT NULL
   AND ${SEARCH_DOCUMENT} LIKE ALL ($8::text[])`
 
-/** A literal `maxRows` lets PostgreSQL cache the plan, which a parameter in LIMIT prevents. */
-function buildOrderedScan(
-  source: string,
-  condition: string,
-  maxRows = LIMITS.pageSize.max + 1
-) {
+/** With a parameter in LIMIT, the planner prefers index order to a sort even on an empty table. */
+function buildOrderedScan(source: string, condition: string, limitSql = "$4") {
   return `SELECT * FROM ${source} WHERE (priority, number) < ($2, $3) AND ${condition}
-    ${LIST_ORDER} LIMIT ${maxRows}`
+    ${LIST_ORDER} LIMIT ${limitSql}`
 }
 
 function buildPageSql(role: Role, candidates: string) {
@@ -131,14 +126,15 @@ export function selectRequestsByStatusAndArea(
   )
 }
 
-export function selectRequestsNeedingStaff(
-  db: Queryable,
-  criteria: ListCriteria
-) {
+/** Reads requests in list order until a page of them matches. */
+export function scanRequests(db: Queryable, criteria: ListCriteria) {
   return db.query<ListRow>(
     buildPageSql(
       "staff",
-      buildOrderedScan("requests", `${IS_OPEN} AND ${MATCHES_CRITERIA}`)
+      buildOrderedScan(
+        "requests",
+        `${getScanCondition(criteria)} AND ${MATCHES_CRITERIA}`
+      )
     ),
     listCriteriaValues(criteria)
   )
@@ -149,7 +145,7 @@ export function searchWindow(db: Queryable, criteria: ListCriteria) {
   const scan = buildOrderedScan(
     "requests",
     getScanCondition(criteria),
-    SEARCH_WINDOW_SIZE
+    `(SELECT ${SEARCH_WINDOW_SIZE})`
   )
   return db.query<ListRow>(
     buildPageSql(
