@@ -1,43 +1,12 @@
-import {
-  createRequest,
-  REQUEST_FIELDS,
-  sendQuote,
-} from "../server/test/support/requests"
+import { REQUEST_FIELDS, sendQuote } from "../server/test/support/requests"
 import { pressDialogButton } from "./support/account"
-import { openChat, sendMessages, typeAndSend } from "./support/chat"
-import { test as baseTest, expect } from "./support/fixtures"
+import { openChat, typeAndSend } from "./support/chat"
+import { getExactText, GREETING, test } from "./support/chatFixtures"
+import { expect } from "./support/fixtures"
 import { createPhotoFile } from "./support/photos"
 
-const GREETING = "Good morning, how can we help?"
 const OFFLINE_TEXT = "No signal down here"
 const PENDING_LABEL = "Pending · sends when you're online"
-
-const test = baseTest.extend({
-  /** A request whose thread has one message from the owner. */
-  async serviceRequest({ server, owner, customer }, use) {
-    const request = await createRequest(customer)
-    await sendMessages(server, owner, request.threadId, [GREETING])
-    await use(request)
-  },
-  /** The customer's phone, showing that thread. */
-  async phone({ serviceRequest: _request, customer, openPhone }, use) {
-    const phone = await openPhone({ user: customer })
-    await openChat(phone.page, GREETING)
-    await expect(getExactText(phone.page, GREETING)).toBeVisible()
-    await use(phone)
-  },
-  sendReplies: ({ server, owner, serviceRequest }, use) =>
-    use((texts) => sendMessages(server, owner, serviceRequest.threadId, texts)),
-  listMessages: ({ owner, serviceRequest }, use) =>
-    use(async () => {
-      const params = { id: serviceRequest.threadId }
-      return (await owner.call("listMessages", { params })).items
-    }),
-})
-
-function getExactText(page, text) {
-  return page.getByText(text, { exact: true }).filter({ visible: true })
-}
 
 function createLines(count) {
   return Array.from({ length: count }, (_, index) => `Line ${index + 1}`)
@@ -297,60 +266,4 @@ test("the composer keeps the focus while replies scroll the thread", async ({
 
   await expect(getExactText(page, "Line 30")).toBeInViewport()
   await expect(input).toBeFocused()
-})
-
-test.describe("an event outside the open screen", () => {
-  async function leaveChat({ page }) {
-    await typeAndSend(page, "Thanks")
-    await expect(getExactText(page, "Sent")).toBeVisible()
-    await page.getByRole("button", { name: "Back" }).click()
-    await page.getByRole("tab", { name: "Profile" }).click()
-  }
-
-  test("shows a banner that opens the chat", async ({ phone, sendReplies }) => {
-    await leaveChat(phone)
-
-    await sendReplies(["On our way"])
-    await phone.page
-      .getByRole("button", { name: "Giulia · Technical support" })
-      .click()
-
-    await expect(getExactText(phone.page, GREETING)).toBeVisible()
-  })
-
-  test("goes to the push service, whose notification opens the request", async ({
-    phone,
-    owner,
-    serviceRequest,
-  }) => {
-    await leaveChat(phone)
-    await phone.setAppState("background")
-
-    await sendQuote(owner, serviceRequest)
-
-    await expect
-      .poll(() => phone.readNotifications())
-      .toMatchObject([{ title: "Quote sent · €250.00" }])
-    await phone.openNotification((await phone.readNotifications())[0].id)
-    await expect(phone.page.getByText(REQUEST_FIELDS.description)).toBeVisible()
-  })
-
-  test("is silent when notifications are off", async ({
-    phone,
-    customer,
-    sendReplies,
-  }) => {
-    const { page } = phone
-    await leaveChat(phone)
-    await customer.call("updateMe", { body: { pushEnabled: false } })
-    await expect(
-      page.getByRole("switch", { name: "Notifications" })
-    ).not.toBeChecked()
-
-    await sendReplies(["On our way"])
-
-    await expect(page.getByRole("tab", { name: "Chats" })).toContainText("1")
-    await expect(getExactText(page, "On our way")).toHaveCount(0)
-    expect(await phone.readNotifications()).toEqual([])
-  })
 })
