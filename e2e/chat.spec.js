@@ -267,3 +267,22 @@ test("the composer keeps the focus while replies scroll the thread", async ({
   await expect(getExactText(page, "Line 30")).toBeInViewport()
   await expect(input).toBeFocused()
 })
+
+test("a reply does not move a thread that is scrolled up", async ({
+  phone: { page },
+  sendReplies,
+  listMessages,
+}) => {
+  await sendReplies(createLines(30))
+  await getExactText(page, "Line 30").hover()
+  const jumpButton = page.getByRole("button", { name: "Jump to latest" })
+  await expect(async () => {
+    await page.mouse.wheel(0, -400)
+    await expect(jumpButton).toBeVisible({ timeout: 2000 })
+  }).toPass({ timeout: 60_000 })
+
+  await sendReplies(["One more thing"])
+
+  await expect.poll(async () => (await listMessages())[0].state).toBe("read")
+  await expect(jumpButton).toBeVisible()
+})

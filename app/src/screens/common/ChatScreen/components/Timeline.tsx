@@ -1,25 +1,18 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from "@shopify/flash-list"
+import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list"
 import { IconButton } from "components/IconButton/IconButton"
 import { PageFooter } from "components/PagedList/PageFooter"
 import ArrowDown from "lucide-react-native/icons/arrow-down"
-import { memo, useEffect, useRef, useState } from "react"
+import { memo, useEffect } from "react"
 import { useTranslation } from "react-i18next"
-import { Keyboard, View, type NativeScrollEvent } from "react-native"
+import { Keyboard, View } from "react-native"
 import { useLoadOlderMessagesMutation } from "services/api/chatApi"
 import { SHADOWS } from "theme/shadows"
 import type { TimelineRow } from "../buildTimeline"
+import { useFollowLatest } from "../useFollowLatest"
 import { MessageBubble } from "./MessageBubble"
 import { DayLabel, EventLabel } from "./TimelineLabels"
 
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-}
+const SCROLL_ANCHORING = { startRenderingFromBottom: true }
 
 interface TimelineProps {
   threadId: string
@@ -44,25 +37,15 @@ function renderRow({ item: row }: ListRenderItemInfo<TimelineRow>) {
   }
 }
 
-function isFarFromEnd(event: NativeScrollEvent): boolean {
-  const { height } = event.layoutMeasurement
-  const distance = event.contentSize.height - event.contentOffset.y - height
-  return distance > height * SCROLL_ANCHORING.autoscrollToBottomThreshold
-}
-
 export const Timeline = memo(function Timeline({
   threadId,
   rows,
   olderCursor,
 }: TimelineProps) {
   const { t } = useTranslation("chat")
-  const listRef = useRef<FlashListRef<TimelineRow>>(null)
-  const [isScrolledUp, setIsScrolledUp] = useState(false)
+  const { listRef, isFollowing, scrollToLatest, handleScroll, handleResize } =
+    useFollowLatest(rows)
   const [loadOlderMessages, olderPage] = useLoadOlderMessagesMutation()
-
-  function scrollToLatest(): void {
-    listRef.current?.scrollToEnd({ animated: false })
-  }
 
   function loadOlderPage(): void {
     if (olderCursor === null || olderPage.isLoading) return
@@ -74,10 +57,10 @@ export const Timeline = memo(function Timeline({
     lastRow?.kind === "message" && lastRow.message.outboxItem?.clientId
   useEffect(() => {
     if (lastUnsentId) scrollToLatest()
-  }, [lastUnsentId])
+  }, [lastUnsentId, scrollToLatest])
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={handleResize}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -92,15 +75,13 @@ export const Timeline = memo(function Timeline({
             <PageFooter hasFailed={olderPage.isError} onRetry={loadOlderPage} />
           )
         }
-        onScroll={({ nativeEvent }) =>
-          setIsScrolledUp(isFarFromEnd(nativeEvent))
-        }
+        onScroll={handleScroll}
         contentContainerStyle={{ paddingBottom: 10 }}
         tabIndex={0}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
       />
-      {isScrolledUp && (
+      {!isFollowing && (
         <View
           className="absolute bottom-3 right-4 rounded-full border border-hairline bg-surface"
           style={SHADOWS.floating}
