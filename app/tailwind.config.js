@@ -36,6 +36,8 @@ module.exports = {
     ]),
     extend: {
       borderRadius: { tile: "10px", card: "12px", sheet: "20px" },
+      // On a phone the preset also makes `border-hairline` a width, on all four sides.
+      borderWidth: { hairline: undefined },
     },
   },
   plugins: [
