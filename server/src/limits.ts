@@ -1,10 +1,10 @@
 export const DEFAULT_LIMITS = {
   maxJsonBodyBytes: 128 * 1024,
-  /** Per user and server process. */
-  writesPerMinute: 1200,
+  /** Per user and server process. An import that sends calls back to back stays below it. */
+  writesPerMinute: 120_000,
   maxFrameBytes: 32 * 1024,
   /** Per user and server process. */
-  framesPerSecond: 500,
+  framesPerSecond: 2000,
   /** Frames of one socket that wait for their turn. */
   maxQueuedFrames: 500,
   /** Bytes that a slow reader may leave unread before its socket is dropped. */

@@ -30,6 +30,15 @@ test("a wall time that the clock change repeats is its first occurrence", () => 
   )
 })
 
+test("instants on either side of a clock change keep their own offsets", () => {
+  const instants = ["2027-03-28T00:59Z", "2027-03-28T01:00Z"]
+
+  expect(instants.map((instant) => formatFirmTime(instant, ROME))).toEqual([
+    "2027-03-28T01:59:00+01:00",
+    "2027-03-28T03:00:00+02:00",
+  ])
+})
+
 test("an instant belongs to the firm's date", () => {
   expect(formatFirmDate("2027-07-14T22:30Z", ROME)).toBe("2027-07-15")
 })

@@ -86,8 +86,6 @@ export async function storeRequest(
 
   return mapDetail(
     {
-      ...fields,
-      ...inserted,
       takenBy,
       customerName: inserted.customer.fullName,
       addressLabel: inserted.address?.label ?? null,
@@ -105,6 +103,9 @@ export async function storeRequest(
       slots: [],
       appointments: [],
       history: [],
+      // Last, because V8 is slow to add properties after a spread.
+      ...fields,
+      ...inserted,
     },
     firm.timeZone
   )

@@ -13,8 +13,8 @@ import { listFilterStatuses } from "./filters"
 import {
   hasRequestsBeyondWindow,
   scanRequests,
+  SEARCH_WINDOW_SIZE,
   searchTrigramIndex,
-  searchWindow,
   selectCustomerRequests,
   selectOpenRequests,
   selectRequestsByStatusAndArea,
@@ -50,7 +50,7 @@ async function searchInbox(db: Queryable, criteria: ListCriteria) {
   )
   if (!isIndexable) return scanRequests(db, criteria)
 
-  const rows = await searchWindow(db, criteria)
+  const rows = await scanRequests(db, criteria, SEARCH_WINDOW_SIZE)
   const isComplete =
     rows.length === criteria.rowCount ||
     !(await hasRequestsBeyondWindow(db, criteria))

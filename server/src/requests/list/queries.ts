@@ -48,9 +48,13 @@ const MATCHES_CRITERIA = `array_position($5::text[], status) IS NOT NULL
   AND ${SEARCH_DOCUMENT} LIKE ALL ($8::text[])`
 
 /** With a parameter in LIMIT, the planner prefers index order to a sort even on an empty table. */
-function buildOrderedScan(source: string, condition: string, limitSql = "$4") {
+function buildOrderedScan(
+  source: string,
+  condition: string,
+  limitParameter = "$4"
+) {
   return `SELECT * FROM ${source} WHERE (priority, number) < ($2, $3) AND ${condition}
-    ${LIST_ORDER} LIMIT ${limitSql}`
+    ${LIST_ORDER} LIMIT ${limitParameter}`
 }
 
 function buildPageSql(role: Role, candidates: string) {
@@ -126,33 +130,16 @@ export function selectRequestsByStatusAndArea(
   )
 }
 
-/** Reads requests in list order until a page of them matches. */
-export function scanRequests(db: Queryable, criteria: ListCriteria) {
+/** Reads requests in list order until a page of them matches, or until `windowSize` were read. */
+export function scanRequests(
+  db: Queryable,
+  criteria: ListCriteria,
+  windowSize?: number
+) {
+  const scan = buildOrderedScan("requests", getScanCondition(criteria), "$9")
   return db.query<ListRow>(
-    buildPageSql(
-      "staff",
-      buildOrderedScan(
-        "requests",
-        `${getScanCondition(criteria)} AND ${MATCHES_CRITERIA}`
-      )
-    ),
-    listCriteriaValues(criteria)
-  )
-}
-
-/** Searches the next `SEARCH_WINDOW_SIZE` requests, and stops at a full page. */
-export function searchWindow(db: Queryable, criteria: ListCriteria) {
-  const scan = buildOrderedScan(
-    "requests",
-    getScanCondition(criteria),
-    `(SELECT ${SEARCH_WINDOW_SIZE})`
-  )
-  return db.query<ListRow>(
-    buildPageSql(
-      "staff",
-      buildOrderedScan(`(${scan}) search_window`, MATCHES_CRITERIA)
-    ),
-    listCriteriaValues(criteria)
+    buildPageSql("staff", buildOrderedScan(`(${scan}) scan`, MATCHES_CRITERIA)),
+    [...listCriteriaValues(criteria), windowSize]
   )
 }
 

@@ -9,8 +9,8 @@ export function mapAppointment(
 ): Appointment {
   const { estimatedArrival, report, updatedAt } = row
   return {
-    ...formatPeriod(row, timeZone),
     durationMin: getDurationMin(row),
+    ...formatPeriod(row, timeZone),
     estimatedArrival:
       estimatedArrival && formatFirmTime(estimatedArrival, timeZone),
     report: report && {

@@ -3,5 +3,5 @@ import { formatPeriod, getDurationMin } from "../periods"
 import type { SlotRow } from "./queries"
 
 export function mapSlot(row: SlotRow, timeZone: string): Slot {
-  return { ...formatPeriod(row, timeZone), durationMin: getDurationMin(row) }
+  return { durationMin: getDurationMin(row), ...formatPeriod(row, timeZone) }
 }
