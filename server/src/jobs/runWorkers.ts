@@ -1,12 +1,17 @@
-import { addAbortListener } from "node:events"
-import { parseCronItems, run, type TaskList } from "graphile-worker"
+import { addAbortListener, once } from "node:events"
+import {
+  parseCronItems,
+  run,
+  type Runner,
+  type TaskList,
+} from "graphile-worker"
 import type pg from "pg"
 import type { ServerContext } from "../context"
 import { convertToApiError } from "../http/errorHandler"
 import { createJobLogger } from "./jobLogger"
 import { schedules, tasks } from "./tasks"
 
-const JOB_CONCURRENCY = 4
+export const JOB_CONCURRENCY = 4
 
 type UntypedTask = (context: ServerContext, payload: unknown) => Promise<void>
 
@@ -20,6 +25,17 @@ function createTaskList(context: ServerContext): TaskList {
       })
   }
   return taskList
+}
+
+/** After a fatal error `runner.promise` may never settle, although every worker has exited. */
+function waitForStop({ promise, events }: Runner): Promise<unknown> {
+  return Promise.race([
+    promise,
+    Promise.all([
+      once(events, "pool:fatalError"),
+      once(events, "pool:gracefulShutdown:complete"),
+    ]),
+  ])
 }
 
 /** Runs jobs until `signal` aborts or the workers lose the database, then lets running jobs finish. */
@@ -36,7 +52,7 @@ export async function runWorkers(
     taskList: createTaskList(context),
     parsedCronItems: parseCronItems(schedules),
     // Unbatched, a connection lost while a job is released is an unhandled rejection.
-    // Batched, it stops the runner.
+    // Batched, it is a `pool:fatalError` event.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   })
 
@@ -46,6 +62,8 @@ export async function runWorkers(
   }
   // A runner whose first fetch failed repeats that error for good.
   runner.events.once("worker:getJob:error", () => setImmediate(stopRunner))
+  runner.events.once("pool:fatalError", () => setImmediate(stopRunner))
+  const stopped = waitForStop(runner)
   const abortListener = addAbortListener(signal, stopRunner)
-  await runner.promise.finally(() => abortListener[Symbol.dispose]())
+  await stopped.finally(() => abortListener[Symbol.dispose]())
 }

@@ -13,6 +13,7 @@ import {
 } from "../../../dev/server/serverProcess"
 import { startSmsGateway } from "../../../dev/server/smsGateway"
 import { enqueueJob } from "../../src/jobs/queries"
+import { JOB_CONCURRENCY } from "../../src/jobs/runWorkers"
 import {
   createEmergency,
   listNoticeTexts,
@@ -70,6 +71,16 @@ async function startSuccessor(server) {
   onTestFinished(successor.stop)
 }
 
+function waitForLockedJobs(client, taskName, expectedCount) {
+  return vi.waitUntil(async () => {
+    const { rowCount } = await client.query(
+      "SELECT FROM graphile_worker.jobs WHERE task_identifier = $1 AND locked_at IS NOT NULL",
+      [taskName]
+    )
+    return rowCount === expectedCount
+  }, WAIT_OPTIONS)
+}
+
 test("a notice whose worker is killed while sending is sent a minute later", async () => {
   const { server, production, gateway, customer } = await startSoleProcess()
   gateway.sendReply = () => {}
@@ -98,12 +109,7 @@ test("photo files whose worker is killed are removed by the next process", async
   const pipe = await open(pipePath, "w")
 
   await enqueueJob(client, "removePhotoFiles", { storageKeys: [storageKey] })
-  await vi.waitUntil(async () => {
-    const { rowCount } = await client.query(
-      "SELECT FROM graphile_worker.jobs WHERE task_identifier = 'removePhotoFiles' AND locked_at IS NOT NULL"
-    )
-    return rowCount
-  }, WAIT_OPTIONS)
+  await waitForLockedJobs(client, "removePhotoFiles", 1)
   await production.stop("SIGKILL")
   await pipe.close()
   expect(await listPhotoFiles(server)).toHaveLength(2)
@@ -112,16 +118,10 @@ test("photo files whose worker is killed are removed by the next process", async
   await expect.poll(() => listPhotoFiles(server), WAIT_OPTIONS).toEqual([])
 })
 
-test("a process keeps running jobs after its connections are cut while it releases one", async () => {
-  const { server, production, gateway, client, customer } =
-    await startSoleProcess()
-  const { storageKey } = await uploadPhoto(customer)
-  const heldResponse = new Promise((resolve) => (gateway.sendReply = resolve))
-  await createEmergency(customer)
-  const response = await heldResponse
-
+/** Runs `finishJob`, and cuts every other connection while the worker deletes that job. */
+async function cutConnectionsDuringRelease(client, finishJob) {
   await client.query("BEGIN; LOCK TABLE graphile_worker.jobs")
-  response.writeHead(202).end()
+  finishJob()
   await vi.waitUntil(async () => {
     await client.query("SELECT pg_stat_clear_snapshot()")
     const { rowCount } = await client.query(
@@ -134,6 +134,36 @@ test("a process keeps running jobs after its connections are cut while it releas
      WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid();
      COMMIT`
   )
+}
+
+test("busy workers restart after their connections are cut while one releases its job", async () => {
+  const { server, production, gateway, client, customer } =
+    await startSoleProcess()
+  const { storageKey } = await uploadPhoto(customer)
+  const signUpServer = {
+    ...server,
+    url: production.url,
+    anonymous: createApiClient(production.url),
+    texts: gateway.texts,
+  }
+  const customers = await Promise.all(
+    Array.from({ length: JOB_CONCURRENCY }, () => createCustomer(signUpServer))
+  )
+  const heldResponses = []
+  gateway.sendReply = (response) => heldResponses.push(response)
+  await Promise.all(customers.map((sender) => createEmergency(sender)))
+  await vi.waitUntil(
+    () => heldResponses.length === JOB_CONCURRENCY,
+    WAIT_OPTIONS
+  )
+
+  const finishJob = () => heldResponses.pop().writeHead(202).end()
+  await cutConnectionsDuringRelease(client, finishJob)
+  while (heldResponses.length > 0) {
+    finishJob()
+    // The job whose release was cut stays locked.
+    await waitForLockedJobs(client, "sendNotice", heldResponses.length + 1)
+  }
   await enqueueJob(client, "removePhotoFiles", { storageKeys: [storageKey] })
 
   await expect.poll(() => listPhotoFiles(server), WAIT_OPTIONS).toEqual([])
