@@ -7,6 +7,8 @@ export type AmountParseResult =
 const CURRENCY_AFFIX =
   /^(?:[€$£]|euro?|usd|gbp|chf)|(?:[€$£]|euros?|eur|usd|gbp|chf)$/gi
 const GROUP_SPACING = /[\s'’](?=\d{3}(?!\d))/g
+/** `250,-` is a way to write whole amounts. */
+const DASH_FOR_CENTS = /([.,])[-–]{1,2}$/
 const AMBIGUOUS_AMOUNT = /^([1-9]\d{0,2})[.,](\d{3})$/
 const AMOUNT_FORMATS = [
   /^(\d{0,12})(?:[.,](\d{0,2}))?$/,
@@ -29,6 +31,7 @@ export function parseAmount(input: string): AmountParseResult {
     .replace(CURRENCY_AFFIX, "")
     .trim()
     .replace(GROUP_SPACING, "")
+    .replace(DASH_FOR_CENTS, "$1")
   if (!/\d/.test(text)) return { kind: "invalid" }
 
   if (AMBIGUOUS_AMOUNT.test(text)) {
