@@ -89,6 +89,8 @@ export const serverFrameSchema = z.discriminatedUnion("type", [
   }),
   /** Staff only: the request's notes or notices changed. */
   z.object({ type: z.literal("office:changed"), requestId: idSchema }),
+  /** Staff only: the thread no longer awaits a reply. */
+  z.object({ type: z.literal("thread:resolved"), threadId: idSchema }),
   /** The recipient's own profile, addresses or sessions changed. */
   z.object({ type: z.literal("account:changed") }),
   z.object({ type: z.literal("firm:changed") }),

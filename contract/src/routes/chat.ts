@@ -3,6 +3,7 @@ import {
   listMessagesQuerySchema,
   listThreadsQuerySchema,
   messageSchema,
+  resolveThreadSchema,
   threadSchema,
 } from "../schemas/chat"
 import { createPageSchema, idParamsSchema } from "../values/common"
@@ -38,6 +39,14 @@ export const chatRoutes = {
     access: "user",
     params: idParamsSchema,
     response: threadSchema,
+  },
+  resolveThread: {
+    method: "POST",
+    path: "/threads/:id/resolve",
+    summary: "Record that a thread's last message needs no reply",
+    access: "staff",
+    params: idParamsSchema,
+    body: resolveThreadSchema,
   },
   listMessages: {
     method: "GET",

@@ -54,3 +54,8 @@ export const listMessagesQuerySchema = pageQuerySchema.extend({
   /** Only messages with a greater `sequence`, for catching up. */
   afterSequence: z.coerce.number<number>().pipe(sequenceSchema).default(0),
 })
+
+export const resolveThreadSchema = z.object({
+  /** The last message that the caller has seen. After a later one, the thread still awaits a reply. */
+  sequence: sequenceSchema,
+})

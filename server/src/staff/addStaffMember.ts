@@ -1,5 +1,6 @@
 import type { ParsedRouteInput, StaffMember } from "@fusewell/contract"
 import { endUserSessions } from "../auth/sessions/endSessions"
+import { archiveSupportThread } from "../chat/threads/queries"
 import type { UserContext } from "../context"
 import type { Transaction } from "../db/database"
 import { ApiError } from "../http/ApiError"
@@ -27,6 +28,8 @@ export async function promoteToStaff(
 
   await grantStaffRole(tx, userId, clientId)
   await updateStaffFields(tx, userId, DEFAULT_DUTIES)
+  // Their messages now count as staff's, so no colleague could mark them read.
+  await archiveSupportThread(tx, userId)
   await endUserSessions(tx, userId, "session_revoked")
 }
 

@@ -123,3 +123,31 @@ test("a thread awaits a reply until staff write", async () => {
 
   expect(await listAwaitingIds()).not.toContain(threadId)
 })
+
+test.each([
+  ["its last message ends the wait for a reply", 2, false],
+  ["an earlier message leaves it waiting", 1, true],
+])(
+  "resolving a thread at %s",
+  async (_description, sequence, isAwaitingReply) => {
+    const { threadId } = await createUnreadThread(2)
+
+    await owner.call("resolveThread", {
+      params: { id: threadId },
+      body: { sequence },
+    })
+
+    expect(await getThread(owner, threadId)).toMatchObject({ isAwaitingReply })
+  }
+)
+
+test("a customer who joins the staff leaves no unread or waiting thread", async () => {
+  const initialCounts = await owner.call("countThreads")
+  const { customer } = await createUnreadThread(1)
+
+  await owner.call("addStaffMember", {
+    body: { phone: customer.phone, fullName: customer.fullName },
+  })
+
+  expect(await owner.call("countThreads")).toEqual(initialCounts)
+})

@@ -94,6 +94,7 @@ const ACCESS_RULES = [
       "sendQuote",
       "acceptQuoteByPhone",
       "suggestQuoteLines",
+      "resolveThread",
       "offerSlots",
       "suggestSlots",
       "bookDirectly",

@@ -220,5 +220,6 @@ export const EXAMPLE_FACTORIES = {
   countThreads: defineInput(),
   getSupportThread: defineInput(),
   getThread: targetRecord("thread"),
+  resolveThread: targetRecord("thread", { sequence: 1 }),
   listMessages: targetRecord("thread"),
 }

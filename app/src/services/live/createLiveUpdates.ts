@@ -81,6 +81,8 @@ export function createLiveUpdates(
         return markStale(getRequestTags(frame.requestId))
       case "office:changed":
         return markStale([{ type: "Office", id: frame.requestId }])
+      case "thread:resolved":
+        return markStale(getThreadTags(frame.threadId, null))
       case "account:changed":
         return markStale(["Account"])
       case "firm:changed":

@@ -112,3 +112,29 @@ export function advanceReadSequence(
     [getCustomerScope(reader), threadId, sequence]
   )
 }
+
+/** Resolves with undefined for a missing thread. */
+export function clearAwaitingReply(
+  db: Queryable,
+  threadId: string,
+  sequence: number
+) {
+  return db.queryOptional<{ id: string }>(
+    `UPDATE threads SET is_awaiting_reply = is_awaiting_reply AND last_sequence > $2
+     WHERE id = $1 RETURNING id`,
+    [threadId, sequence]
+  )
+}
+
+/** Takes the user's support thread out of every list and count. */
+export async function archiveSupportThread(
+  db: Queryable,
+  userId: string
+): Promise<void> {
+  await db.query(
+    `UPDATE threads SET last_message_at = NULL, is_awaiting_reply = false,
+       customer_unread_count = 0, staff_unread_count = 0
+     WHERE customer_id = $1 AND request_id IS NULL`,
+    [userId]
+  )
+}
