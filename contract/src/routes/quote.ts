@@ -6,6 +6,7 @@ import {
   sendQuoteSchema,
 } from "../schemas/quotes"
 import {
+  clientIdSchema,
   createPageSchema,
   idParamsSchema,
   reasonSchema,
@@ -30,6 +31,7 @@ export const quoteRoutes = {
     summary: "Accept a quote",
     access: "customer",
     params: idParamsSchema,
+    body: z.object({ clientId: clientIdSchema }),
     response: quoteSchema,
   },
   declineQuote: {
@@ -38,7 +40,7 @@ export const quoteRoutes = {
     summary: "Decline a quote",
     access: "customer",
     params: idParamsSchema,
-    body: z.object({ reason: reasonSchema }),
+    body: z.object({ reason: reasonSchema, clientId: clientIdSchema }),
     response: quoteSchema,
   },
   acceptQuoteByPhone: {
@@ -47,6 +49,7 @@ export const quoteRoutes = {
     summary: "Record an acceptance given by phone",
     access: "staff",
     params: idParamsSchema,
+    body: z.object({ clientId: clientIdSchema }),
     response: quoteSchema,
   },
   getQuotePdf: {

@@ -45,7 +45,7 @@ export const schedulingRoutes = {
     summary: "Say that none of the offered slots work",
     access: "customer",
     params: idParamsSchema,
-    body: z.object({ reason: reasonSchema }),
+    body: z.object({ reason: reasonSchema, clientId: clientIdSchema }),
   },
   suggestSlots: {
     method: "GET",

@@ -3,39 +3,50 @@ import {
   type ParsedRouteInput,
   type Quote,
 } from "@fusewell/contract"
-import type { Actor } from "../auth/queries"
 import type { UserContext } from "../context"
 import type { Transaction } from "../db/database"
-import { ApiError } from "../http/ApiError"
+import { ApiError, createFieldError } from "../http/ApiError"
 import { lockRequest } from "../requests/lifecycle/lockRequest"
 import { recordRequestChange } from "../requests/lifecycle/recordRequestChange"
-import { changeSchedule } from "../scheduling/changeSchedule"
+import { changeSchedule, findRepeatedCall } from "../scheduling/changeSchedule"
 import { cancelRequestSchedule } from "../scheduling/followRequestStatus"
 import { getQuote } from "./getQuote"
 import { closeOpenQuote } from "./queries"
 
-async function lockOpenQuote(tx: Transaction, actor: Actor, quoteId: string) {
-  const { requestId } = await getQuote(tx, actor, quoteId)
+/** Refuses a quote that is not open, unless the call with `clientId` is the one that answered it. */
+async function lockQuote(
+  context: UserContext,
+  tx: Transaction,
+  { params, body: { clientId } }: ParsedRouteInput<"acceptQuote">
+) {
+  const { actor } = context
+  const { requestId } = await getQuote(tx, actor, params.id)
   const request = await lockRequest(tx, actor, requestId)
   // The quote may have been answered or replaced while this call waited for the lock.
-  const quote = await getQuote(tx, actor, quoteId)
-  if (quote.status !== "sent")
+  const quote = await getQuote(tx, actor, params.id)
+  const repeatedCall = await findRepeatedCall(context, tx, request, clientId)
+  const isRepeated =
+    repeatedCall?.quoteId === quote.id && quote.status !== "sent"
+  if (repeatedCall && !isRepeated)
+    throw createFieldError("clientId", "Already used for another action")
+  if (quote.status !== "sent" && !isRepeated)
     throw new ApiError(
       "quote_not_open",
       `The quote's status is ${quote.status}`
     )
-  return { request, quote }
+  return { request, quote, isRepeated }
 }
 
 /** When the caller is staff, records an acceptance that the customer gave by phone. */
 export function acceptQuote(
   context: UserContext,
-  { params }: ParsedRouteInput<"acceptQuote">
+  input: ParsedRouteInput<"acceptQuote">
 ): Promise<Quote> {
   const { db, actor, now } = context
   const isAcceptedByPhone = actor.role === "staff"
   return db.runTransaction(async (tx) => {
-    const { request, quote } = await lockOpenQuote(tx, actor, params.id)
+    const { request, quote, isRepeated } = await lockQuote(context, tx, input)
+    if (isRepeated) return quote
     if (isQuoteExpired(quote, now.getTime()))
       throw new ApiError(
         "quote_expired",
@@ -45,6 +56,7 @@ export function acceptQuote(
     await closeOpenQuote(tx, request.id, "accepted", { isAcceptedByPhone })
     await recordRequestChange(context, tx, request, {
       kind: isAcceptedByPhone ? "quote_accepted_by_phone" : "quote_accepted",
+      clientId: input.body.clientId,
       details: { quoteId: quote.id, amountCents: quote.amountCents },
     })
     return { ...quote, status: "accepted", isAcceptedByPhone }
@@ -53,10 +65,11 @@ export function acceptQuote(
 
 export function declineQuote(
   context: UserContext,
-  { params, body }: ParsedRouteInput<"declineQuote">
+  input: ParsedRouteInput<"declineQuote">
 ): Promise<Quote> {
   return changeSchedule(context, async (tx) => {
-    const { request, quote } = await lockOpenQuote(tx, context.actor, params.id)
+    const { request, quote, isRepeated } = await lockQuote(context, tx, input)
+    if (isRepeated) return quote
     const closesRequest = request.status === "quoted" && !quote.isExtraWork
 
     await closeOpenQuote(tx, request.id, "declined")
@@ -64,7 +77,7 @@ export function declineQuote(
     await recordRequestChange(context, tx, request, {
       kind: "quote_declined",
       status: closesRequest ? "declined" : request.status,
-      reason: body.reason,
+      ...input.body,
       details: { quoteId: quote.id, amountCents: quote.amountCents },
     })
     return { ...quote, status: "declined" }

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import { beforeEach, expect, test } from "vitest"
 import {
   acceptQuote,
@@ -131,4 +132,21 @@ test("an acceptance by phone shows who recorded it", async () => {
     kind: "quote_accepted_by_phone",
     actorName: "Giulia Rossi",
   })
+})
+
+test.each(["acceptQuote", "declineQuote"])(
+  "%s with a repeated clientId returns the first result",
+  async (routeName) => {
+    const quote = await sendQuote(owner, request)
+    const input = { params: { id: quote.id }, body: { clientId: randomUUID() } }
+    const firstReply = await customer.call(routeName, input)
+
+    expect(await customer.call(routeName, input)).toEqual(firstReply)
+  }
+)
+
+test("a quote cannot be accepted twice", async () => {
+  const quote = await acceptQuote(customer, await sendQuote(owner, request))
+
+  await expect(acceptQuote(customer, quote)).rejects.toThrow("quote_not_open")
 })

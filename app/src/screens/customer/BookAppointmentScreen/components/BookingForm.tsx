@@ -17,6 +17,7 @@ import { useAppNavigation } from "navigation/useAppNavigation"
 import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { useClientId } from "hooks/useClientId"
 import { useDeclineSlotsMutation } from "services/api/schedulingApi"
 import { findConfirmedVisit, formatSite } from "utils/scheduling"
 import { useSlotBooking } from "../useSlotBooking"
@@ -29,6 +30,7 @@ export function BookingForm({ request }: { request: RequestDetail }) {
   const isFocused = useIsFocused()
   const isOnline = useIsOnline()
   const otherTimesSheet = useDisclosure()
+  const withClientId = useClientId()
   const [declineSlots, decline] = useDeclineSlotsMutation()
   const booking = useSlotBooking(request)
   const { chosenSlot, confirmAction, bookedAppointmentId } = booking
@@ -45,7 +47,9 @@ export function BookingForm({ request }: { request: RequestDetail }) {
   }, [navigation, requestId, bookedAppointmentId, isFocused])
 
   async function declineOffer(reason: string) {
-    await declineSlots({ params: { id: requestId }, body: { reason } }).unwrap()
+    await withClientId({ reason }, (body) =>
+      declineSlots({ params: { id: requestId }, body }).unwrap()
+    )
     if (navigation.isFocused()) navigation.goBack()
   }
 

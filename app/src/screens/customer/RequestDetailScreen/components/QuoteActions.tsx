@@ -10,6 +10,9 @@ import { useToast } from "hooks/useToast"
 import { useAppNavigation } from "navigation/useAppNavigation"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { ErrorBanner } from "components/ErrorBanner/ErrorBanner"
+import { useClientId } from "hooks/useClientId"
+import { toApiError } from "services/api/ApiError"
 import {
   useAcceptQuoteMutation,
   useDeclineQuoteMutation,
@@ -31,13 +34,20 @@ export function QuoteActions({ request, quote, state }: QuoteActionsProps) {
   const { showError } = useToast()
   const isOnline = useIsOnline()
   const declineSheet = useDisclosure()
+  const withClientId = useClientId()
   const [acceptQuote] = useAcceptQuoteMutation()
   const [declineQuote] = useDeclineQuoteMutation()
   const params = { id: quote.id }
-  // A toast, since a refusal refetches the quote and may remove these actions.
-  const accept = useAsyncAction(() =>
-    acceptQuote({ params }).unwrap().catch(showError)
-  )
+  const accept = useAsyncAction(async () => {
+    try {
+      await withClientId({}, (body) => acceptQuote({ params, body }).unwrap())
+    } catch (error) {
+      // After a lost reply, the refetched quote removes these actions and this error.
+      if (toApiError(error).code === "network_error") throw error
+      // A refusal may remove them too, but its reason has to stay.
+      showError(error)
+    }
+  })
   const declineClosesRequest = request.status === "quoted" && !quote.isExtraWork
 
   function openChat(messageKey: "changesMessage" | "renewalMessage") {
@@ -64,6 +74,7 @@ export function QuoteActions({ request, quote, state }: QuoteActionsProps) {
   return (
     <View className="-mb-2.5 pt-1.5">
       <OfflineNotice message={t("needsConnection")} className="mb-3" />
+      {isOnline && <ErrorBanner error={accept.error} className="mb-3" />}
       <View className="flex-row flex-wrap gap-2.5">
         <Button
           variant="outlined"
@@ -98,7 +109,9 @@ export function QuoteActions({ request, quote, state }: QuoteActionsProps) {
         quickReasons={DECLINE_REASONS.map((key) => t(`decline.reasons.${key}`))}
         confirmLabel={t("decline.confirm")}
         onConfirm={(reason) =>
-          declineQuote({ params, body: { reason } }).unwrap()
+          withClientId({ reason }, (body) =>
+            declineQuote({ params, body }).unwrap()
+          )
         }
       />
     </View>

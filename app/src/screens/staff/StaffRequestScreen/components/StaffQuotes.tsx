@@ -13,6 +13,7 @@ import { useFormat } from "hooks/useFormat"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { useClientId } from "hooks/useClientId"
 import { useAcceptQuoteByPhoneMutation } from "services/api/quoteApi"
 import type { QuoteState } from "utils/quotes"
 import { useQuoteAction } from "../useQuoteAction"
@@ -21,6 +22,7 @@ export function StaffQuotes({ request }: { request: RequestDetail }) {
   const { t } = useTranslation(["office", "quotes"])
   const { formatMoney } = useFormat()
   const quoteAction = useQuoteAction(request)
+  const withClientId = useClientId()
   const [acceptQuoteByPhone] = useAcceptQuoteByPhoneMutation()
   // Held by value, so that a revision arriving meanwhile is not accepted in its place.
   const [quoteToAccept, setQuoteToAccept] = useState<Quote | null>(null)
@@ -81,7 +83,9 @@ export function StaffQuotes({ request }: { request: RequestDetail }) {
         confirmLabel={t("acceptByPhone.confirm")}
         onConfirm={() =>
           quoteToAccept &&
-          acceptQuoteByPhone({ params: { id: quoteToAccept.id } }).unwrap()
+          withClientId({ id: quoteToAccept.id }, ({ id, ...body }) =>
+            acceptQuoteByPhone({ params: { id }, body }).unwrap()
+          )
         }
       />
     </>
