@@ -67,6 +67,8 @@ CREATE INDEX requests_address ON requests (address_id);
 CREATE INDEX requests_user ON requests (user_id, priority, number);
 CREATE INDEX requests_all ON requests (priority, number);
 CREATE INDEX requests_open ON requests (priority, number) WHERE next_step <> 'none';
+CREATE INDEX requests_step_expiry ON requests (next_step_expires_at)
+  WHERE next_step_expires_at IS NOT NULL;
 CREATE INDEX requests_status_area ON requests (status, area, priority, number);
 
 CREATE FUNCTION get_search_document(number integer, search_text text, customer_search_text text)
@@ -113,12 +115,3 @@ CREATE TABLE request_notes (
   UNIQUE (author_id, client_id)
 );
 CREATE INDEX request_notes_request ON request_notes (request_id);
-
--- Once the open quote expires or the last offered slot starts, the turn returns to staff.
-CREATE FUNCTION get_current_step(next_step text, expires_at timestamptz, at_time timestamptz)
-RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN CASE
-  WHEN expires_at IS NULL OR expires_at > at_time THEN next_step
-  WHEN next_step = 'answer_quote' THEN 'renew_quote'
-  ELSE 'offer_slots'
-END;

@@ -11,7 +11,7 @@ export const DEFAULT_LIMITS = {
   maxSocketBufferBytes: 1024 * 1024,
   maxSocketsPerUser: 100,
   socketPingIntervalMs: 30_000,
-  /** How often each process looks for due notices and stalled jobs. */
+  /** How often each process looks for stalled jobs, due notices and expired next steps. */
   jobPollIntervalMs: 5000,
   /** A job that stays locked for this long is taken to have lost its worker. */
   jobLockTimeoutMs: 45_000,

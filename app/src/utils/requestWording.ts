@@ -27,6 +27,8 @@ const STEP_TONES: Record<OpenStep, StatusTone> = {
   send_quote: "active",
   renew_quote: "waiting",
   offer_slots: "active",
+  move_visit: "accent",
+  check_visit: "waiting",
   complete_request: "active",
   answer_quote: "waiting",
   choose_slot: "waiting",
@@ -80,7 +82,9 @@ export function createRequestWording({
     if (isUnanswered && !request.isSeen) {
       return { tone: "active", text: t("customerStep.received") }
     }
-    return describeStep(request, step)
+    const status = describeStep(request, step)
+    // A clash with time off is for staff to resolve, so the visit shows as booked.
+    return step === "move_visit" ? { ...status, tone: "good" } : status
   }
 
   function describeStaffStep(request: RequestSummary, step: OpenStep): Status {

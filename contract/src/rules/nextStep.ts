@@ -4,6 +4,8 @@ export const STAFF_STEPS = [
   "send_quote",
   "renew_quote",
   "offer_slots",
+  "move_visit",
+  "check_visit",
   "complete_request",
 ] as const
 export const CUSTOMER_STEPS = ["answer_quote", "choose_slot"] as const

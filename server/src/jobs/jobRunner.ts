@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises"
 import type { ServerContext } from "../context"
 import { createPool } from "../db/pool"
 import { dispatchDueNotices } from "../notices/queue/queueNotices"
+import { refreshExpiredSteps } from "../requests/lifecycle/refreshExpiredSteps"
 import { unlockStalledJobs } from "./queries"
 import { runWorkers } from "./runWorkers"
 
@@ -12,7 +13,7 @@ export interface JobRunner {
   stop(): Promise<void>
 }
 
-/** Keeps the workers running, and polls for due notices and stalled jobs. */
+/** Keeps the workers running, and polls for stalled jobs, due notices and expired next steps. */
 export function startJobRunner(
   context: ServerContext,
   databaseUrl: string
@@ -42,6 +43,7 @@ export function startJobRunner(
     repeatUntilStopped(limits.jobPollIntervalMs, async () => {
       await unlockStalledJobs(db, limits.jobLockTimeoutMs)
       await dispatchDueNotices(context)
+      await refreshExpiredSteps(context)
     }),
   ]
   return {

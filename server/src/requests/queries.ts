@@ -11,11 +11,11 @@ export const REQUEST_ADDRESS_JSON = `CASE WHEN requests.address_line IS NOT NULL
   'city', requests.city, 'accessNotes', requests.access_notes
 ) END`
 
-/** The columns of a `RequestSummary` as `role` sees it, with `visitStart` in UTC. `$1` is the current time. */
+/** The columns of a `RequestSummary` as `role` sees it, with `visitStart` in UTC. */
 export function buildSummaryColumns(role: Role): string {
   return `requests.id, requests.number, requests.user_id AS "userId", requests.type, requests.area,
     requests.site_type AS "siteType", requests.title, requests.status,
-    get_current_step(requests.next_step, requests.next_step_expires_at, $1) AS "nextStep",
+    requests.next_step AS "nextStep",
     requests.is_urgent AS "isUrgent", requests.seen_by IS NOT NULL AS "isSeen",
     requests.address_label AS "addressLabel", requests.city,
     requests.quote_amount_cents AS "quoteAmountCents", requests.visit_start AS "visitStart",

@@ -5,9 +5,9 @@ import { mapDetail } from "./mapDetail"
 import { selectRequestDetail } from "./queries"
 
 export async function getRequest(
-  { db, actor, firm, now }: UserContext,
+  { db, actor, firm }: UserContext,
   requestId: string
 ): Promise<RequestDetail> {
-  const row = await selectRequestDetail(db, actor, requestId, now)
+  const row = await selectRequestDetail(db, actor, requestId)
   return mapDetail(requireRecord(row, "Request"), firm.timeZone)
 }

@@ -52,7 +52,7 @@ function buildDetailSql(role: Role): string {
       ${REQUEST_QUOTES_JSON} AS quotes,
       ${REQUEST_SLOTS_JSON} AS slots,
       ${REQUEST_APPOINTMENTS_JSON} AS appointments
-    FROM requests WHERE requests.id = $2 AND requests.user_id = coalesce($3, requests.user_id)
+    FROM requests WHERE requests.id = $1 AND requests.user_id = coalesce($2, requests.user_id)
   ) detail`
 }
 
@@ -64,12 +64,11 @@ const SELECT_DETAIL: Record<Role, string> = {
 export async function selectRequestDetail(
   db: Queryable,
   actor: Actor,
-  requestId: string,
-  now: Date
+  requestId: string
 ) {
   const row = await db.queryOptional<{ detail: DetailRow }>(
     SELECT_DETAIL[actor.role],
-    [now, requestId, getCustomerScope(actor)]
+    [requestId, getCustomerScope(actor)]
   )
   return row?.detail
 }

@@ -6,55 +6,85 @@ import {
   type VisitOutcome,
   type VisitStage,
 } from "@fusewell/contract"
+import { isAfter } from "date-fns/isAfter"
+import { min } from "date-fns/min"
 
 export interface RequestFacts {
   status: RequestStatus
   type: RequestType
-  /** When the open quote expires, or null without one. */
+  /** When the unanswered quote expires, or null without one. */
   quoteExpiresAt: string | null
+  isQuoteForExtraWork: boolean
   /** The start of the open offer's last free slot, or null without one. */
   lastFreeSlotStart: string | null
-  wereSlotsOffered: boolean
+  /** True once a slot was offered or a visit was booked. */
+  wasVisitProposed: boolean
   /** The stage of the confirmed appointment, or null without one. */
   visitStage: VisitStage | null
+  visitOverdueAt: string | null
   isChangeRequested: boolean
+  hasTimeOffConflict: boolean
   lastVisitOutcome: VisitOutcome | null
-  /** The latest answer to a quote since the last finished visit. */
-  followUpAnswer: "accepted" | "declined" | null
+  /** Whether any quote was accepted since the last finished visit. Null when none was answered. */
+  isFollowUpAccepted: boolean | null
 }
 
 export interface DerivedStep {
   nextStep: NextStep
-  /** When the customer's turn lapses and the request returns to staff. */
-  expiresAt: string | null
+  /** When the passing of time can next change `nextStep`. */
+  expiresAt: Date | null
+}
+
+function isUpcoming(deadline: string | null, now: Date): boolean {
+  return deadline !== null && isAfter(deadline, now)
 }
 
 export function deriveFirstStep(type: RequestType): NextStep {
   return type === "quote" ? "send_quote" : "offer_slots"
 }
 
-function deriveUnscheduledStep(facts: RequestFacts): NextStep {
+function deriveUnscheduledStep(facts: RequestFacts, now: Date): NextStep {
+  if (isUpcoming(facts.quoteExpiresAt, now)) return "answer_quote"
+  // Work that was already agreed goes on when a quote for extra work expires.
+  if (facts.quoteExpiresAt && !facts.isQuoteForExtraWork) return "renew_quote"
+  if (isUpcoming(facts.lastFreeSlotStart, now)) return "choose_slot"
   if (facts.lastVisitOutcome === "quote_to_follow") {
-    if (facts.followUpAnswer === null) return "send_quote"
-    if (facts.followUpAnswer === "declined") return "complete_request"
+    if (facts.isFollowUpAccepted === null) return "send_quote"
+    if (!facts.isFollowUpAccepted) return "complete_request"
   }
-  const isUnanswered = facts.status === "submitted" && !facts.wereSlotsOffered
+  const isUnanswered = facts.status === "submitted" && !facts.wasVisitProposed
   return isUnanswered ? deriveFirstStep(facts.type) : "offer_slots"
 }
 
-function deriveFirmStep(facts: RequestFacts): NextStep {
-  if (facts.visitStage === null) return deriveUnscheduledStep(facts)
-  if (facts.visitStage === "started") return "await_finish"
-  return facts.isChangeRequested ? "offer_slots" : "await_visit"
+function deriveScheduledStep(facts: RequestFacts, now: Date): NextStep {
+  const isOverdue = !isUpcoming(facts.visitOverdueAt, now)
+  const hasFreeSlot = isUpcoming(facts.lastFreeSlotStart, now)
+  if (facts.visitStage === "on_way" && !isOverdue) return "await_arrival"
+  // These precede an unanswered quote, which would hide them from staff.
+  if (!hasFreeSlot) {
+    if (facts.isChangeRequested) return "offer_slots"
+    if (facts.hasTimeOffConflict) return "move_visit"
+    if (isOverdue) return "check_visit"
+  }
+  if (isUpcoming(facts.quoteExpiresAt, now)) return "answer_quote"
+  if (hasFreeSlot) return "choose_slot"
+  return facts.visitStage === "started" ? "await_finish" : "await_visit"
 }
 
-export function deriveNextStep(facts: RequestFacts): DerivedStep {
+export function deriveNextStep(facts: RequestFacts, now: Date): DerivedStep {
   if (!isOpenStatus(facts.status)) return { nextStep: "none", expiresAt: null }
-  if (facts.visitStage === "on_way")
-    return { nextStep: "await_arrival", expiresAt: null }
-  if (facts.quoteExpiresAt)
-    return { nextStep: "answer_quote", expiresAt: facts.quoteExpiresAt }
-  if (facts.lastFreeSlotStart)
-    return { nextStep: "choose_slot", expiresAt: facts.lastFreeSlotStart }
-  return { nextStep: deriveFirmStep(facts), expiresAt: null }
+
+  const deadlines = [
+    facts.quoteExpiresAt,
+    facts.lastFreeSlotStart,
+    facts.visitOverdueAt,
+  ]
+    .filter((deadline) => deadline !== null)
+    .filter((deadline) => isUpcoming(deadline, now))
+  return {
+    nextStep: facts.visitStage
+      ? deriveScheduledStep(facts, now)
+      : deriveUnscheduledStep(facts, now),
+    expiresAt: deadlines.length > 0 ? min(deadlines) : null,
+  }
 }

@@ -45,6 +45,15 @@ export function selectRequestForUpdate(
   )
 }
 
+/** Skips locked requests, which their own transaction or the next poll refreshes. */
+export function selectExpiredStepsForUpdate(tx: Transaction, now: Date) {
+  return tx.query<{ requestId: string }>(
+    `SELECT id AS "requestId" FROM requests WHERE next_step_expires_at <= $1
+     ORDER BY next_step_expires_at LIMIT 100 FOR NO KEY UPDATE SKIP LOCKED`,
+    [now]
+  )
+}
+
 /** Finds the event that an earlier call with the same `clientId` recorded. */
 export async function selectEventByClientId(
   db: Queryable,
@@ -88,18 +97,26 @@ export async function insertRequestEvent(
 export function selectRequestFacts(tx: Transaction, requestId: string) {
   return tx.queryOne<RequestFacts>(
     `SELECT requests.status, requests.type,
-       (SELECT expires_at FROM quotes WHERE request_id = $1 AND status = 'sent') AS "quoteExpiresAt",
+       quote.expires_at AS "quoteExpiresAt", quote.is_extra_work IS TRUE AS "isQuoteForExtraWork",
        (SELECT max(start_at) FROM offered_slots
         WHERE request_id = $1 AND requests.has_open_offer AND NOT is_taken) AS "lastFreeSlotStart",
-       EXISTS (SELECT FROM slots WHERE request_id = $1) AS "wereSlotsOffered",
+       EXISTS (SELECT FROM slots WHERE request_id = $1)
+         OR EXISTS (SELECT FROM appointments WHERE request_id = $1) AS "wasVisitProposed",
        visit.stage AS "visitStage", visit.is_change_requested IS TRUE AS "isChangeRequested",
+       CASE visit.stage WHEN 'planned' THEN visit.end_at
+         ELSE visit.updated_at + interval '24 hours' END AS "visitOverdueAt",
+       EXISTS (
+         SELECT FROM time_off
+         WHERE visit.stage = 'planned' AND time_off.technician_id = visit.technician_id
+           AND time_off.start_at < visit.end_at AND time_off.end_at > visit.start_at
+       ) AS "hasTimeOffConflict",
        last_finish.outcome AS "lastVisitOutcome",
-       (SELECT CASE kind WHEN 'quote_declined' THEN 'declined' ELSE 'accepted' END
-        FROM request_events
+       (SELECT bool_or(kind <> 'quote_declined') FROM request_events
         WHERE request_id = $1 AND position > last_finish.position
           AND kind IN ('quote_accepted', 'quote_accepted_by_phone', 'quote_declined')
-        ORDER BY position DESC LIMIT 1) AS "followUpAnswer"
+       ) AS "isFollowUpAccepted"
      FROM requests
+     LEFT JOIN quotes quote ON quote.request_id = $1 AND quote.status = 'sent'
      LEFT JOIN appointments visit ON visit.request_id = $1 AND visit.status = 'confirmed'
      LEFT JOIN (
        SELECT position, details ->> 'outcome' AS outcome FROM request_events

@@ -37,7 +37,7 @@ export async function refreshRequest(
   const facts = await selectRequestFacts(tx, requestId)
   const status = options.status ?? facts.status
   const { customerId } = await updateRequestState(tx, requestId, {
-    ...deriveNextStep({ ...facts, status }),
+    ...deriveNextStep({ ...facts, status }, now),
     status,
     seenBy: options.seenBy ?? null,
     updatedAt: now,

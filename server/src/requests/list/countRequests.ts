@@ -15,12 +15,10 @@ import { selectRequestCounts, type RequestCount } from "./queries"
 const countLoaders = new WeakMap<Database, () => Promise<RequestCount[]>>()
 
 /** Every staff device asks after each change, so concurrent calls share one scan. */
-function loadCounts({ db, clock }: UserContext): Promise<RequestCount[]> {
+function loadCounts({ db }: UserContext): Promise<RequestCount[]> {
   const loader =
     countLoaders.get(db) ??
-    createBatcher<void, RequestCount[]>(() =>
-      selectRequestCounts(db, clock.now())
-    )
+    createBatcher<void, RequestCount[]>(() => selectRequestCounts(db))
   countLoaders.set(db, loader)
   return loader()
 }

@@ -71,9 +71,8 @@ export async function listRequests(
   context: UserContext,
   { query }: ParsedRouteInput<"listRequests">
 ): Promise<Page<RequestSummary>> {
-  const { firm, now } = context
+  const { firm } = context
   const rows = await selectRows(context, {
-    now,
     before: decodeCursor(query.cursor, cursorSchema) ?? getFirstPageKey(query),
     rowCount: query.limit + 1,
     filter: query.status,

@@ -17,7 +17,6 @@ export type SortKey = [priority: number, number: number]
 export type ListRow = RequestSummary & { priority: number }
 
 export interface ListCriteria {
-  now: Date
   before: SortKey
   rowCount: number
   filter: RequestFilter
@@ -42,32 +41,32 @@ const SEARCH_DOCUMENT =
   "get_search_document(number, search_text, customer_search_text)"
 
 // No index serves array_position, so the planner keeps to the one that gives the order.
-const MATCHES_CRITERIA = `array_position($5::text[], status) IS NOT NULL
-  AND array_position($6::text[], area) IS NOT NULL
-  AND array_position($7::text[], get_current_step(next_step, next_step_expires_at, $1)) IS NOT NULL
-  AND ${SEARCH_DOCUMENT} LIKE ALL ($8::text[])`
+const MATCHES_CRITERIA = `array_position($4::text[], status) IS NOT NULL
+  AND array_position($5::text[], area) IS NOT NULL
+  AND array_position($6::text[], next_step) IS NOT NULL
+  AND ${SEARCH_DOCUMENT} LIKE ALL ($7::text[])`
 
 /** With a parameter in LIMIT, the planner prefers index order to a sort even on an empty table. */
 function buildOrderedScan(
   source: string,
   condition: string,
-  limitParameter = "$4"
+  limitParameter = "$3"
 ) {
-  return `SELECT * FROM ${source} WHERE (priority, number) < ($2, $3) AND ${condition}
+  return `SELECT * FROM ${source} WHERE (priority, number) < ($1, $2) AND ${condition}
     ${LIST_ORDER} LIMIT ${limitParameter}`
 }
 
 function buildPageSql(role: Role, candidates: string) {
   return `SELECT ${buildSummaryColumns(role)}, requests.priority
-    FROM (SELECT * FROM (${candidates}) candidates ${LIST_ORDER} LIMIT $4) requests ${LIST_ORDER}`
+    FROM (SELECT * FROM (${candidates}) candidates ${LIST_ORDER} LIMIT $3) requests ${LIST_ORDER}`
 }
 
 function getScanCondition({ filter }: ListCriteria) {
   return listFilterStatuses(filter).every(isOpenStatus) ? IS_OPEN : "true"
 }
 
-function listPageValues({ now, before, rowCount }: ListCriteria) {
-  return [now, ...before, rowCount]
+function listPageValues({ before, rowCount }: ListCriteria) {
+  return [...before, rowCount]
 }
 
 function listCriteriaValues(criteria: ListCriteria) {
@@ -98,7 +97,7 @@ export function selectCustomerRequests(
   return db.query<ListRow>(
     buildPageSql(
       "customer",
-      buildOrderedScan("requests", `user_id = $9 AND ${MATCHES_CRITERIA}`)
+      buildOrderedScan("requests", `user_id = $8 AND ${MATCHES_CRITERIA}`)
     ),
     [...listCriteriaValues(criteria), customerId]
   )
@@ -116,10 +115,10 @@ export function selectRequestsByStatusAndArea(
   return db.query<ListRow>(
     buildPageSql(
       "staff",
-      `SELECT page.* FROM unnest($5::text[]) pair_status, unnest($6::text[]) pair_area, LATERAL (
+      `SELECT page.* FROM unnest($4::text[]) pair_status, unnest($5::text[]) pair_area, LATERAL (
          SELECT * FROM requests
-         WHERE status = pair_status AND area >= pair_area AND (area, priority, number) < (pair_area, $2, $3)
-         ORDER BY area DESC, priority DESC, number DESC LIMIT $4
+         WHERE status = pair_status AND area >= pair_area AND (area, priority, number) < (pair_area, $1, $2)
+         ORDER BY area DESC, priority DESC, number DESC LIMIT $3
        ) page`
     ),
     [
@@ -136,7 +135,7 @@ export function scanRequests(
   criteria: ListCriteria,
   windowSize?: number
 ) {
-  const scan = buildOrderedScan("requests", getScanCondition(criteria), "$9")
+  const scan = buildOrderedScan("requests", getScanCondition(criteria), "$8")
   return db.query<ListRow>(
     buildPageSql("staff", buildOrderedScan(`(${scan}) scan`, MATCHES_CRITERIA)),
     [...listCriteriaValues(criteria), windowSize]
@@ -162,7 +161,7 @@ export function searchTrigramIndex(db: Queryable, criteria: ListCriteria) {
     INDEXED_PATTERN_COUNT
   )
   const conditions = indexedPatterns.map(
-    (_pattern, index) => `${SEARCH_DOCUMENT} LIKE $${index + 9}`
+    (_pattern, index) => `${SEARCH_DOCUMENT} LIKE $${index + 8}`
   )
   const matches = `(SELECT * FROM requests WHERE ${conditions.join(" AND ")} OFFSET 0) matches`
   return db.query<ListRow>(
@@ -171,13 +170,13 @@ export function searchTrigramIndex(db: Queryable, criteria: ListCriteria) {
   )
 }
 
-export function selectRequestCounts(db: Queryable, now: Date) {
+export function selectRequestCounts(db: Queryable) {
   return db.query<RequestCount>(
     `SELECT area, status AS "group", count(*) FROM requests GROUP BY status, area
      UNION ALL
      SELECT area, 'needs_us', count(*) FROM requests
-     WHERE ${IS_OPEN} AND get_current_step(next_step, next_step_expires_at, $1) = ANY($2)
+     WHERE ${IS_OPEN} AND next_step = ANY($1)
      GROUP BY area`,
-    [now, STAFF_STEPS]
+    [STAFF_STEPS]
   )
 }

@@ -10,7 +10,7 @@ import {
 } from "./queries"
 
 export async function getOfficeDetail(
-  { db, firm, now }: UserContext,
+  { db, firm }: UserContext,
   { params }: ParsedRouteInput<"getOfficeDetail">
 ): Promise<OfficeDetail> {
   const request = requireRecord(
@@ -19,7 +19,7 @@ export async function getOfficeDetail(
   )
   const [notes, earlierRequests, undeliveredNotices] = await Promise.all([
     selectNotes(db, params.id),
-    selectEarlierRequests(db, request, now),
+    selectEarlierRequests(db, request),
     selectUndeliveredNotices(db, params.id),
   ])
   return {

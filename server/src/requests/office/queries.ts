@@ -16,13 +16,12 @@ export function selectRequestReference(db: Queryable, requestId: string) {
 
 export function selectEarlierRequests(
   db: Queryable,
-  request: Pick<RequestSummary, "userId" | "number">,
-  now: Date
+  request: Pick<RequestSummary, "userId" | "number">
 ) {
   return db.query<RequestSummary>(
     `SELECT ${buildSummaryColumns("staff")} FROM requests
-     WHERE user_id = $2 AND number < $3 ORDER BY number DESC LIMIT ${MAX_EARLIER_REQUESTS}`,
-    [now, request.userId, request.number]
+     WHERE user_id = $1 AND number < $2 ORDER BY number DESC LIMIT ${MAX_EARLIER_REQUESTS}`,
+    [request.userId, request.number]
   )
 }
 

@@ -29,3 +29,18 @@ export function selectOverlappingOffersForUpdate(
     [start, end, technicianId]
   )
 }
+
+export function selectOverlappingVisitsForUpdate(
+  tx: Transaction,
+  { technicianId, start, end }: TechnicianPeriod
+) {
+  return tx.query<{ requestId: string }>(
+    `SELECT id AS "requestId" FROM requests
+     WHERE id IN (
+       SELECT request_id FROM appointments
+       WHERE ${buildOverlapCondition("appointments")} AND technician_id = $3 AND status = 'confirmed'
+     )
+     FOR NO KEY UPDATE`,
+    [start, end, technicianId]
+  )
+}
