@@ -34,6 +34,16 @@ export const COLOR_TOKENS = {
   "area-photovoltaic": { light: "#FFEBD9", dark: "#3A2817" },
   "area-emergency": { light: "#FFEAEA", dark: "#3D1E20" },
 
+  /** The backdrops of pictures, and the ink of shapes that are drawn directly on them. */
+  "art-yellow": { light: "#FFE6A3", dark: "#54451B" },
+  "art-blue": { light: "#CBE6F8", dark: "#21435C" },
+  "art-green": { light: "#C5EADF", dark: "#1F4A3E" },
+  "art-orange": { light: "#FFDCAE", dark: "#5A3D1E" },
+  "art-orange-strong": { light: "#F5D2B0", dark: "#654526" },
+  "art-red": { light: "#FFD0D0", dark: "#572A2D" },
+  "art-red-strong": { light: "#F6BDBD", dark: "#683336" },
+  "art-ink": { light: "#2E2E2E", dark: "#8E8E99" },
+
   /** Behind full-screen photos, and with an opacity behind sheets and dialogs. */
   scrim: { light: "#000000", dark: "#000000" },
   "on-scrim": { light: "#FFFFFF", dark: "#FFFFFF" },

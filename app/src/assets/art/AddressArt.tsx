@@ -1,9 +1,11 @@
 import { Circle, Path } from "react-native-svg"
+import { useTheme } from "theme/ThemeProvider"
 
 export function AddressArt() {
+  const { colors } = useTheme()
   return (
     <>
-      <Circle cx="80" cy="50" r="48" fill="#FFDCAE" />
+      <Circle cx="80" cy="50" r="48" fill={colors["art-orange"]} />
       <Path
         d="M53 52 75 33l22 19v24a4 4 0 0 1-4 4H57a4 4 0 0 1-4-4z"
         fill="#fff"
@@ -11,7 +13,7 @@ export function AddressArt() {
       <Path
         d="M48 55 75 31l27 24"
         fill="none"
-        stroke="#2E2E2E"
+        stroke={colors["art-ink"]}
         strokeWidth="5"
         strokeLinecap="round"
         strokeLinejoin="round"

@@ -1,10 +1,12 @@
 import { Circle, Path, Rect } from "react-native-svg"
+import { useTheme } from "theme/ThemeProvider"
 
 export function BoilerPlumbingArt() {
+  const { colors } = useTheme()
   return (
     <>
-      <Rect width="160" height="100" fill="#DFF4EE" />
-      <Circle cx="80" cy="50" r="42" fill="#C5EADF" />
+      <Rect width="160" height="100" fill={colors["area-plumbing"]} />
+      <Circle cx="80" cy="50" r="42" fill={colors["art-green"]} />
       <Path
         d="M69 70v12a6 6 0 0 1-6 6H0"
         fill="none"
@@ -17,7 +19,7 @@ export function BoilerPlumbingArt() {
         stroke="#3E9BD8"
         strokeWidth="5"
       />
-      <Path d="M80 70v30" stroke="#2E2E2E" strokeWidth="4" />
+      <Path d="M80 70v30" stroke={colors["art-ink"]} strokeWidth="4" />
       <Rect x="73" width="14" height="16" fill="#A9C9C0" />
       <Rect x="57" y="13" width="46" height="61" rx="7" fill="#fff" />
       <Path

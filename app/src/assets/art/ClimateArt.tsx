@@ -1,10 +1,12 @@
 import { Circle, Path, Rect } from "react-native-svg"
+import { useTheme } from "theme/ThemeProvider"
 
 export function ClimateArt() {
+  const { colors } = useTheme()
   return (
     <>
-      <Rect width="160" height="100" fill="#E1F1FB" />
-      <Circle cx="80" cy="62" r="46" fill="#CBE6F8" />
+      <Rect width="160" height="100" fill={colors["area-climate"]} />
+      <Circle cx="80" cy="62" r="46" fill={colors["art-blue"]} />
       <Rect x="34" y="20" width="92" height="33" rx="8" fill="#fff" />
       <Path
         d="M44 45h72"

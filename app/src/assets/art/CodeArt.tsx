@@ -1,9 +1,11 @@
 import { Circle, Path, Rect } from "react-native-svg"
+import { useTheme } from "theme/ThemeProvider"
 
 export function CodeArt() {
+  const { colors } = useTheme()
   return (
     <>
-      <Circle cx="80" cy="50" r="48" fill="#CBE6F8" />
+      <Circle cx="80" cy="50" r="48" fill={colors["art-blue"]} />
       <Rect
         x="58"
         y="16"
@@ -11,7 +13,7 @@ export function CodeArt() {
         height="68"
         rx="8"
         fill="#fff"
-        stroke="#2E2E2E"
+        stroke={colors["art-ink"]}
         strokeWidth="3.5"
       />
       <Path

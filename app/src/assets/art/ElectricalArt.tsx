@@ -1,34 +1,43 @@
 import { Circle, Path, Rect } from "react-native-svg"
+import { useTheme } from "theme/ThemeProvider"
 
 export function ElectricalArt() {
+  const { colors } = useTheme()
   return (
     <>
-      <Rect width="160" height="100" fill="#FFF3D6" />
-      <Circle cx="108" cy="46" r="32" fill="#FFE6A3" />
-      <Path d="M108 0v22" stroke="#2E2E2E" strokeWidth="2" />
-      <Circle cx="108" cy="48" r="9" fill="#FFB800" />
-      <Path d="M86 47a22 22 0 0 1 44 0z" fill="#2E2E2E" />
-      <Rect x="103" y="19" width="10" height="9" rx="2" fill="#2E2E2E" />
+      <Rect width="160" height="100" fill={colors["area-electrical"]} />
+      <Circle cx="82" cy="50" r="42" fill={colors["art-yellow"]} />
+      <Path d="M104 0v22" stroke={colors["art-ink"]} strokeWidth="2" />
+      <Circle cx="104" cy="43" r="8" fill="#FFB800" />
+      <Path d="M86 42a18 18 0 0 1 36 0z" fill={colors["art-ink"]} />
+      <Rect
+        x="99.5"
+        y="18"
+        width="9"
+        height="8"
+        rx="2"
+        fill={colors["art-ink"]}
+      />
       <Path
-        d="M108 63v7M94 58l-4 5M122 58l4 5"
+        d="M104 57v7M93 53l-3 4M115 53l3 4"
         stroke="#F0A000"
         strokeWidth="2.5"
         strokeLinecap="round"
       />
-      <Path d="M42 80v20M54 80v20" stroke="#D9C38B" strokeWidth="4" />
-      <Rect x="24" y="26" width="48" height="56" rx="6" fill="#fff" />
-      <Rect x="30" y="34" width="36" height="18" rx="3" fill="#EDEDF0" />
-      <Rect x="30" y="57" width="36" height="18" rx="3" fill="#EDEDF0" />
+      <Path d="M54 80v20M66 80v20" stroke="#D9C38B" strokeWidth="4" />
+      <Rect x="39" y="32" width="42" height="50" rx="6" fill="#fff" />
+      <Rect x="44" y="39" width="32" height="16" rx="3" fill="#EDEDF0" />
+      <Rect x="44" y="59" width="32" height="16" rx="3" fill="#EDEDF0" />
       <Path
-        d="M37 39v4M48 39v4M59 39v4M37 62v4M48 62v4"
+        d="M50.5 43.5v4M60 43.5v4M69.5 43.5v4M50.5 63.5v4M60 63.5v4"
         stroke="#2E2E2E"
-        strokeWidth="6"
+        strokeWidth="5"
         strokeLinecap="round"
       />
       <Path
-        d="M59 66v4"
+        d="M69.5 66.5v4"
         stroke="#CC0000"
-        strokeWidth="6"
+        strokeWidth="5"
         strokeLinecap="round"
       />
     </>

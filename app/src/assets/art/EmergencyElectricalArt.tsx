@@ -1,15 +1,17 @@
 import { Circle, Path, Rect } from "react-native-svg"
+import { useTheme } from "theme/ThemeProvider"
 
 export function EmergencyElectricalArt() {
+  const { colors } = useTheme()
   return (
     <>
-      <Rect width="160" height="100" fill="#FFE6E6" />
-      <Circle cx="82" cy="50" r="42" fill="#FFD0D0" />
-      <Rect y="80" width="160" height="20" fill="#F6BDBD" />
-      <Path d="M86 35a6 6 0 0 1 12 0z" fill="#CC0000" />
+      <Rect width="160" height="100" fill={colors["area-emergency"]} />
+      <Circle cx="82" cy="50" r="42" fill={colors["art-red"]} />
+      <Rect y="80" width="160" height="20" fill={colors["art-red-strong"]} />
+      <Path d="M86 35a6 6 0 0 1 12 0z" fill={colors.accent} />
       <Path
         d="M92 18v5M81 22l3 4M103 22l-3 4"
-        stroke="#CC0000"
+        stroke={colors.accent}
         strokeWidth="2.5"
         strokeLinecap="round"
       />
@@ -19,8 +21,8 @@ export function EmergencyElectricalArt() {
       />
       <Path d="M92 41h9l7 12H92z" fill="#2E2E2E" />
       <Path d="M70 40 59 55h7l-2 11 12-16h-7z" fill="#CC0000" />
-      <Circle cx="58" cy="75" r="7.5" fill="#2E2E2E" />
-      <Circle cx="104" cy="75" r="7.5" fill="#2E2E2E" />
+      <Circle cx="58" cy="75" r="7.5" fill={colors["art-ink"]} />
+      <Circle cx="104" cy="75" r="7.5" fill={colors["art-ink"]} />
       <Circle cx="58" cy="75" r="3" fill="#fff" />
       <Circle cx="104" cy="75" r="3" fill="#fff" />
     </>

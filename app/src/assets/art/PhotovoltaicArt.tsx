@@ -1,15 +1,20 @@
 import { Circle, Path, Rect } from "react-native-svg"
+import { useTheme } from "theme/ThemeProvider"
 
 export function PhotovoltaicArt() {
+  const { colors } = useTheme()
   return (
     <>
-      <Rect width="160" height="100" fill="#FFEBD9" />
-      <Circle cx="104" cy="28" r="22" fill="#FFDCAE" />
+      <Rect width="160" height="100" fill={colors["area-photovoltaic"]} />
+      <Circle cx="104" cy="28" r="22" fill={colors["art-orange"]} />
       <Circle cx="104" cy="28" r="13" fill="#FFB800" />
-      <Path d="M0 88c50-8 110-8 160 0v12H0z" fill="#F5D2B0" />
+      <Path
+        d="M0 88c50-8 110-8 160 0v12H0z"
+        fill={colors["art-orange-strong"]}
+      />
       <Path
         d="M60 76v14M98 76v14"
-        stroke="#2E2E2E"
+        stroke={colors["art-ink"]}
         strokeWidth="4"
         strokeLinecap="round"
       />

@@ -1,9 +1,11 @@
 import { Circle, Path, Rect } from "react-native-svg"
+import { useTheme } from "theme/ThemeProvider"
 
 export function RequestsArt() {
+  const { colors } = useTheme()
   return (
     <>
-      <Circle cx="80" cy="50" r="48" fill="#FFE6A3" />
+      <Circle cx="80" cy="50" r="48" fill={colors["art-yellow"]} />
       <Rect x="55" y="20" width="50" height="64" rx="7" fill="#fff" />
       <Rect x="69" y="15" width="22" height="11" rx="4" fill="#2E2E2E" />
       <Path

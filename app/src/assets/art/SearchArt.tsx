@@ -1,9 +1,11 @@
 import { Circle, Path, Rect } from "react-native-svg"
+import { useTheme } from "theme/ThemeProvider"
 
 export function SearchArt() {
+  const { colors } = useTheme()
   return (
     <>
-      <Circle cx="80" cy="50" r="48" fill="#FFDCAE" />
+      <Circle cx="80" cy="50" r="48" fill={colors["art-orange"]} />
       <Rect x="52" y="20" width="46" height="58" rx="7" fill="#fff" />
       <Path
         d="M61 32h28M61 43h14M61 54h8"

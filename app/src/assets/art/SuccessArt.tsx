@@ -1,9 +1,11 @@
 import { Circle, Path } from "react-native-svg"
+import { useTheme } from "theme/ThemeProvider"
 
 export function SuccessArt() {
+  const { colors } = useTheme()
   return (
     <>
-      <Circle cx="80" cy="50" r="48" fill="#C5EADF" />
+      <Circle cx="80" cy="50" r="48" fill={colors["art-green"]} />
       <Circle cx="80" cy="50" r="29" fill="#fff" />
       <Path
         d="m67 51 9 9 18-20"
