@@ -2,7 +2,10 @@ import { clsx } from "clsx"
 import { Button, type ButtonAction } from "components/Button/Button"
 import { Picture, type PictureName } from "components/Picture/Picture"
 import { Text } from "components/Text/Text"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
+
+/** In a shorter window, measured at the text's scale, the full size would hide the action. */
+const MIN_REGULAR_WINDOW_HEIGHT = 640
 
 interface EmptyStateProps {
   picture: PictureName
@@ -19,13 +22,17 @@ export function EmptyState({
   title,
   message,
   action,
-  isCompact = false,
+  isCompact: isSection = false,
 }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions()
+  const isCompact = isSection || height / fontScale < MIN_REGULAR_WINDOW_HEIGHT
+
   return (
     <View
       className={clsx(
         "items-center justify-center gap-1.5 px-6",
-        isCompact ? "py-4" : "grow py-10"
+        isCompact ? "py-4" : "py-16",
+        !isSection && "grow"
       )}
     >
       <Picture name={picture} height={isCompact ? 84 : 132} />
@@ -45,7 +52,7 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {action && <Button className="mt-3 min-w-40" {...action} />}
+      {action && <Button className="mt-3 min-w-48 max-w-full" {...action} />}
     </View>
   )
 }

@@ -9,7 +9,6 @@ import { useTechnicianDays } from "hooks/useTechnicianDays"
 import { useAppNavigation } from "navigation/useAppNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions } from "react-native"
 import { getWeekAgendaArgs, schedulingApi } from "services/api/schedulingApi"
 import { getDayEntries } from "utils/technicianDay"
 import {
@@ -25,9 +24,6 @@ import { TeamTimeline } from "./components/TeamTimeline"
 import { WeekPager } from "./components/WeekPager"
 import { useVisitEntries, type VisitEntry } from "./useVisitEntries"
 
-/** In a shorter window, the week pager would cover a full-size empty state. */
-const MIN_REGULAR_WINDOW_HEIGHT = 700
-
 function countOnDate(entries: VisitEntry[], date: string): number {
   return entries.filter(
     ({ appointment }) => getWallDate(appointment.start) === date
@@ -39,7 +35,6 @@ export function AgendaScreen() {
   const navigation = useAppNavigation()
   const user = useCurrentUser()
   const { now, today } = useFirmClock()
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT
   const getVisitEntry = useVisitEntries()
   const [chosenView, setChosenView] = useState<AgendaView>()
   // Undefined follows today past midnight.
@@ -85,7 +80,6 @@ export function AgendaScreen() {
     if (view === "mine")
       return (
         <MyDay
-          isCompact={isCompact}
           {...getDayEntries(agenda, user.id, date)}
           {...dayProps}
           onShowTeam={() => setChosenView("team")}
@@ -94,7 +88,6 @@ export function AgendaScreen() {
     if (days.length > 0) return <TeamTimeline days={days} {...dayProps} />
     return (
       <EmptyState
-        isCompact={isCompact}
         picture="calendar"
         title={t("day.noTechnicians")}
         message={t("day.noTechniciansMessage")}
@@ -112,18 +105,11 @@ export function AgendaScreen() {
 
   return (
     <Screen>
-      <AgendaHeader
-        date={date}
-        view={view}
-        onDateChange={changeDate}
-        onViewChange={setChosenView}
-      />
+      <AgendaHeader view={view} onViewChange={setChosenView} />
+      <WeekPager date={date} today={today} onChange={changeDate} />
       <WeekStrip value={date} onChange={changeDate} getMarker={getMarker} />
       <AgendaAlerts conflicts={conflicts} />
-      <QueryView query={query} isCompact={isCompact}>
-        {renderDay}
-      </QueryView>
-      <WeekPager date={date} today={today} onChange={changeDate} />
+      <QueryView query={query}>{renderDay}</QueryView>
     </Screen>
   )
 }

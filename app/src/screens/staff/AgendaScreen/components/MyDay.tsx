@@ -26,8 +26,6 @@ interface MyDayProps extends Pick<TechnicianDay, "visits" | "timeOff"> {
   /** The current minute of the day, when the day is today. */
   nowMin: number | null
   getVisitEntry: GetVisitEntry
-  /** Draws a smaller empty state. */
-  isCompact: boolean
   onShowTeam: () => void
 }
 
@@ -78,7 +76,6 @@ export function MyDay({
   timeOff,
   nowMin,
   getVisitEntry,
-  isCompact,
   onShowTeam,
 }: MyDayProps) {
   const { t } = useTranslation("agenda")
@@ -104,7 +101,7 @@ export function MyDay({
   }
 
   return (
-    <ScrollView contentContainerClassName="grow gap-2.5 px-4 pb-20 pt-3">
+    <ScrollView contentContainerClassName="grow gap-2.5 px-4 pb-4 pt-3">
       {sortSpans(rows).map(({ key, content, ...span }) => (
         <TimedRow key={key} span={span}>
           {content}
@@ -112,7 +109,6 @@ export function MyDay({
       ))}
       {rows.length === 0 && (
         <EmptyState
-          isCompact={isCompact}
           picture="calendar"
           title={t("day.emptyTitle")}
           message={t("day.emptyMessage")}
