@@ -10,13 +10,16 @@ export function PhotoAccessHint({
 }) {
   const { t } = useTranslation(["sync", "common"])
   const { permissions } = useServices()
-  if (deniedSources.length === 0) return null
+  const [firstSource] = deniedSources
+  if (!firstSource) return null
 
-  const denials = deniedSources.map((source) => t(`photo.denied.${source}`))
+  const denial = t(
+    `photo.denied.${deniedSources.length > 1 ? "both" : firstSource}`
+  )
   return (
     <Banner
       tone="waiting"
-      message={[...denials, t("photo.deniedHint")].join(" ")}
+      message={`${denial} ${t("photo.deniedHint")}`}
       action={{
         label: t("common:actions.openSettings"),
         onPress: () => void permissions.openSettings(),

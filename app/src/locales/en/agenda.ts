@@ -11,7 +11,7 @@ export const agenda = {
     visitCount_one: "{{count}} visit",
     visitCount_other: "{{count}} visits",
     emptyTitle: "No visits on this day",
-    emptyMessage: "Pick another day, or see what the team has on.",
+    emptyMessage: "Pick another day, or check the team's visits.",
     showTeam: "See the team",
     noTechnicians: "No technicians yet",
     noTechniciansMessage: "Team members appear here once they have a trade.",
@@ -101,7 +101,7 @@ export const agenda = {
   },
   reschedule: {
     title: "Reschedule",
-    subtitle: "Now {{time}}, with {{name}}",
+    subtitle: "Booked for {{time}} with {{name}}",
     submit: "Move to {{time}}",
     submitNow: "Move to right now",
     done: "Visit moved",

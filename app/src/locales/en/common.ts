@@ -41,11 +41,6 @@ export const common = {
     cancelled: "Cancelled",
     declined: "Declined",
   },
-  appointmentStatus: {
-    confirmed: "Confirmed",
-    cancelled: "Cancelled",
-    done: "Done",
-  },
   deletedUser: "Deleted user",
   loading: "Loading",
   optional: "Optional",

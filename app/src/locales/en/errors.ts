@@ -1,7 +1,7 @@
 import type { ErrorCode } from "@fusewell/contract"
 
 const messagesByCode: Record<ErrorCode | "network_error", string> = {
-  network_error: "We couldn't connect. Check your connection and try again.",
+  network_error: "We couldn't connect. Check your signal and try again.",
   invalid_input: "Some details aren't right. Check them and try again.",
   invalid_photo: "We couldn't read that photo. Try another one.",
   wrong_code: "That code isn't right. Check it and try again.",

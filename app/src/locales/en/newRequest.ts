@@ -6,7 +6,7 @@ export const newRequest = {
     saved: "Draft saved",
     discard: "Discard draft",
     discardTitle: "Discard this draft?",
-    discardMessage: "What you wrote and its photos will be removed.",
+    discardMessage: "What you wrote and attached will be lost.",
   },
   type: "Request type",
   area: "Service area",
@@ -22,7 +22,7 @@ export const newRequest = {
   photos: "Photos · optional · {{total}} of {{maximum}}",
   siteType: "System type",
   urgent: "It's urgent",
-  urgentHint: "It can't wait, so we look at it first.",
+  urgentHint: "We look at urgent requests first.",
   site: {
     label: "Address",
     choose: "Choose an address",

@@ -177,7 +177,7 @@ export const office = {
     notes: "Notes",
     notesPlaceholder: "What's included, timing, warranty…",
     validUntil: "Valid until",
-    draftRestored: "This is the draft that you left.",
+    draftRestored: "We've restored your draft.",
     discardDraft: "Start again",
     sendAmount: "Send quote · {{amount}}",
     offline: "You're offline. The draft is saved on this phone.",

@@ -7,9 +7,8 @@ export const profile = {
   },
   notifications: {
     label: "Notifications",
-    customer: "Even when off, we tell you if we move or cancel a visit.",
-    staff:
-      "Even when off, emergencies and moved or cancelled visits reach you.",
+    customer: "We always tell you if we move or cancel a visit.",
+    staff: "Emergencies and moved or cancelled visits always reach you.",
   },
   language: { label: "Language", automatic: "Same as this phone" },
   supportChat: "Chat with support",
@@ -29,8 +28,7 @@ export const profile = {
     phone: "Phone number",
     phoneHint: "You sign in with this number, so it can't be changed.",
     email: "E-mail",
-    emailHint:
-      "Once confirmed, it receives updates and can receive sign-in codes.",
+    emailHint: "For updates and sign-in codes, once you confirm it.",
     saved: "Details saved",
   },
   email: {

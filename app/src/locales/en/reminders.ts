@@ -6,7 +6,7 @@ export const reminders = {
     message: "Want a reminder an hour before?",
     add: "Add to calendar",
     added:
-      "Your calendar will alert you an hour before. If the visit changes, opening the app updates it.",
+      "You'll get an alert an hour before. If the visit changes, the reminder updates when you open the app.",
   },
   visit: {
     label: "Calendar reminder",
@@ -21,7 +21,7 @@ export const reminders = {
   },
   picker: {
     title: "Reminder calendar",
-    subtitle: "Reminders you already have move there too.",
+    subtitle: "Your existing reminders move there too.",
     open: "Choose a calendar",
     change: "Change calendar",
     emptyTitle: "No calendar to write to",

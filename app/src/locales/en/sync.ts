@@ -19,6 +19,7 @@ export const sync = {
     denied: {
       camera: "Camera access is off.",
       photoLibrary: "Photo access is off.",
+      both: "Camera and photo access are off.",
     },
     deniedHint: "To attach photos, allow access in your phone's settings.",
     numbered: "Photo {{number}}",

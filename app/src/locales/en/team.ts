@@ -27,7 +27,7 @@ export const team = {
     tradesHint: "Used to suggest visits. Office staff have none.",
     duties: "Duties",
     onCall: "On call",
-    onCallHint: "Is alerted first in an emergency.",
+    onCallHint: "Gets emergency alerts first.",
     owner: "Owner",
     ownerHint: "Manages the team and the firm's details.",
     resignTitle: "Stop being an owner?",

@@ -1,7 +1,11 @@
 import type { Translation } from "../types"
 
 export const agenda: Translation<"agenda"> = {
-  views: { label: "Agenda da mostrare", mine: "Le mie", team: "Squadra" },
+  views: {
+    label: "Agenda da mostrare",
+    mine: "Le mie visite",
+    team: "Squadra",
+  },
   week: {
     label: "Giorno",
     previous: "Settimana precedente",
@@ -31,9 +35,9 @@ export const agenda: Translation<"agenda"> = {
     on_way: "In arrivo",
     started: "In corso",
     done: "Conclusa",
-    return_needed: "Serve tornare",
-    quote_to_follow: "Segue preventivo",
-    no_access: "Nessun accesso",
+    return_needed: "Serve un'altra visita",
+    quote_to_follow: "Seguirà un preventivo",
+    no_access: "Mancato accesso",
     customer: "Annullata dal cliente",
     staff: "Annullata da noi",
     changeRequested: "Chiede un altro orario",
@@ -86,7 +90,7 @@ export const agenda: Translation<"agenda"> = {
     subtitle: "Per un orario già concordato con il cliente.",
     choose: "Scegli un orario",
     submit: "Fissa per {{time}}",
-    submitNow: "Fissa per adesso",
+    submitNow: "Fissa per subito",
     done: "Visita fissata",
   },
   card: {
@@ -106,7 +110,7 @@ export const agenda: Translation<"agenda"> = {
     title: "Sposta",
     subtitle: "Fissata per {{time}}, con {{name}}",
     submit: "Sposta a {{time}}",
-    submitNow: "Sposta ad adesso",
+    submitNow: "Anticipa a subito",
     done: "Visita spostata",
   },
   reassign: {
@@ -139,7 +143,7 @@ export const agenda: Translation<"agenda"> = {
       "È fissata per {{time}}. Una volta iniziata non si può più spostare.",
     updates: {
       on_way: "Sto arrivando",
-      no_access: "Nessun accesso",
+      no_access: "Mancato accesso",
       start: "Visita iniziata",
       finish: "Visita conclusa",
     },
@@ -151,7 +155,7 @@ export const agenda: Translation<"agenda"> = {
     submit: "Arrivo tra {{duration}}",
   },
   noAccess: {
-    title: "Nessun accesso",
+    title: "Mancato accesso",
     message:
       "La visita viene annullata. La richiesta resta aperta per un nuovo orario.",
     reasons: {

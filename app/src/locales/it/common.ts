@@ -43,11 +43,6 @@ export const common: Translation<"common"> = {
     cancelled: "Annullata",
     declined: "Rifiutata",
   },
-  appointmentStatus: {
-    confirmed: "Confermato",
-    cancelled: "Annullato",
-    done: "Concluso",
-  },
   deletedUser: "Utente eliminato",
   loading: "Caricamento",
   optional: "Facoltativo",

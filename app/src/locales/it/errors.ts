@@ -38,7 +38,7 @@ export const errors: Translation<"errors"> = {
   resend_too_soon:
     "Abbiamo appena inviato un codice. Aspetta un attimo prima di richiederlo.",
   sign_in_locked: "Troppi codici errati. Riprova tra 15 minuti.",
-  internal_error: "Qualcosa è andato storto da parte nostra. Riprova.",
+  internal_error: "Abbiamo avuto un problema tecnico. Riprova.",
   delivery_failed:
     "Non siamo riusciti a inviare il codice. Riprova tra poco o chiamaci.",
   service_unavailable:

@@ -19,12 +19,12 @@ export const newRequest: Translation<"newRequest"> = {
   description: "Descrizione",
   descriptionPlaceholder: {
     intervention: "Cosa succede, e da quando?",
-    quote: "Che lavoro vorresti fare?",
+    quote: "Di quale lavoro hai bisogno?",
   },
   photos: "Foto · facoltative · {{total}} di {{maximum}}",
   siteType: "Tipo di impianto",
   urgent: "È urgente",
-  urgentHint: "Non può aspettare: la guardiamo per prima.",
+  urgentHint: "Le richieste urgenti hanno la precedenza.",
   site: {
     label: "Indirizzo",
     choose: "Scegli un indirizzo",
@@ -36,7 +36,7 @@ export const newRequest: Translation<"newRequest"> = {
     locationOnly: "Solo la mia posizione",
     required: "Scegli un indirizzo o usa la tua posizione.",
     useLocation: "Usa la mia posizione",
-    locating: "Cerchiamo dove sei…",
+    locating: "Cerchiamo la tua posizione…",
     located: "Posizione aggiunta alla richiesta",
     denied: "L'accesso alla posizione è disattivato: ci serve un indirizzo.",
     unavailable: "Non troviamo la tua posizione. Riprova o usa un indirizzo.",
@@ -57,7 +57,7 @@ export const newRequest: Translation<"newRequest"> = {
     keepAway: "Non toccare cavi bagnati o danneggiati.",
     getOut: "Incendio o feriti? Esci e chiama i soccorsi.",
     offline:
-      "Sei offline: la richiesta non ci arriva.\nChiama subito {{phone}}.",
+      "Sei offline: la richiesta non ci arriva.\nChiama subito il {{phone}}.",
     callPublic: "Chiama il {{number}}",
   },
   symptoms: {
@@ -140,7 +140,7 @@ export const newRequest: Translation<"newRequest"> = {
     },
     boilerService: {
       title: "Manutenzione caldaia",
-      description: "La caldaia deve fare la manutenzione annuale.",
+      description: "È ora della manutenzione annuale della caldaia.",
     },
     newBoiler: {
       title: "Nuova caldaia",

@@ -19,16 +19,16 @@ export const office: Translation<"office"> = {
       cancelled: "Annullate",
       declined: "Rifiutate",
     },
-    filterByArea: "Filtra per settore",
-    allAreas: "Tutti i settori",
-    showAllAreas: "Mostra tutti i settori",
+    filterByArea: "Filtra per servizio",
+    allAreas: "Tutti i servizi",
+    showAllAreas: "Mostra tutti i servizi",
     requestCount_one: "1 richiesta",
     requestCount_other: "{{count}} richieste",
     empty: "Nessuna richiesta aperta",
     emptyHint: "Le nuove compaiono qui appena un cliente le invia.",
-    takeCall: "Prendine una al telefono",
+    takeCall: "Registra una telefonata",
     nothingToAnswer: "Nessuno ci sta aspettando",
-    emptyFilter: "Niente con questo filtro",
+    emptyFilter: "Nessuna richiesta con questo filtro",
     showOpen: "Mostra le richieste aperte",
     noMatch: "Nessuna richiesta trovata",
     noMatchHint:
@@ -37,10 +37,10 @@ export const office: Translation<"office"> = {
   request: {
     offerSlots: "Proponi orari",
     openChat: "Apri la chat",
-    openVisit: "Apri l'intervento",
+    openVisit: "Apri la visita",
     raiseUrgency: "Segna come urgente",
     lowerUrgency: "Segna come non urgente",
-    noQuote: "Nessuno",
+    noQuote: "Non inviato",
     earlierJobs: "Lavori precedenti",
     showMoreJobs: "Mostra altri lavori",
   },
@@ -66,7 +66,7 @@ export const office: Translation<"office"> = {
     topics: {
       quote: "il preventivo",
       slots: "gli orari proposti",
-      visit: "l'intervento",
+      visit: "la visita",
       chat: "una risposta in chat",
       emergency: "questa emergenza",
     },
@@ -81,27 +81,28 @@ export const office: Translation<"office"> = {
     action: "Segna come in corso",
     title: "Il lavoro è iniziato?",
     message:
-      "L'intervento inizia ora e la richiesta non potrà più essere annullata.",
+      "La visita inizia ora e la richiesta non potrà più essere annullata.",
     confirm: "Sì, è iniziato",
   },
   complete: {
     action: "Segna come completata",
     title: "Completare la richiesta?",
     message:
-      "Si chiude per sempre, insieme all'intervento e all'eventuale preventivo senza risposta.",
+      "Si chiude definitivamente, insieme alla visita e all'eventuale preventivo senza risposta.",
     confirm: "Completa richiesta",
   },
   notCarriedOut: {
     action: "Chiudi come non eseguita",
-    title: "Chiudere senza il lavoro?",
-    message: "La richiesta si chiude per sempre. Il cliente vedrà il motivo.",
+    title: "Chiudere come non eseguita?",
+    message:
+      "La richiesta si chiude definitivamente. Il cliente vedrà il motivo.",
     confirm: "Chiudi richiesta",
   },
   cancel: {
     action: "Annulla richiesta",
     title: "Annullare la richiesta?",
     message:
-      "Si annullano anche intervento, orari proposti e preventivo senza risposta. Il cliente vedrà il motivo.",
+      "Si annullano anche visita, orari proposti e preventivo senza risposta. Il cliente vedrà il motivo.",
     confirm: "Sì, annullala",
   },
   reasons: {
@@ -124,9 +125,9 @@ export const office: Translation<"office"> = {
     title: "Eliminare il cliente?",
     message: "Fallo solo su sua richiesta. Non si può tornare indietro.",
     removed:
-      "Eliminiamo account, foto, chat e ogni richiesta non completata. I prossimi interventi vengono annullati.",
+      "Eliminiamo account, foto, chat e ogni richiesta non completata. Le visite in programma vengono annullate.",
     kept: "I lavori completati restano in archivio, senza dati personali.",
-    confirm: "Elimina per sempre",
+    confirm: "Elimina definitivamente",
     done: "Cliente eliminato",
   },
   phonedIn: {
@@ -148,7 +149,7 @@ export const office: Translation<"office"> = {
   quote: {
     kinds: {
       first: "Invia preventivo",
-      revision: "Rivedi preventivo",
+      revision: "Modifica preventivo",
       extraWork: "Preventivo extra",
     },
     hints: {
@@ -179,7 +180,7 @@ export const office: Translation<"office"> = {
     notes: "Note",
     notesPlaceholder: "Cosa è incluso, tempi, garanzia…",
     validUntil: "Scadenza",
-    draftRestored: "Questa è la bozza che avevi lasciato.",
+    draftRestored: "Abbiamo recuperato la tua bozza.",
     discardDraft: "Ricomincia",
     sendAmount: "Invia · {{amount}}",
     offline: "Sei offline. La bozza è salvata sul telefono.",
@@ -187,7 +188,7 @@ export const office: Translation<"office"> = {
     errors: {
       amount: "Inserisci un importo come 250 o 249,90.",
       ambiguous: "Intendi {{first}} o {{second}}?",
-      quantity: "Scrivila come 2, 1,5 o 1500.",
+      quantity: "Scrivi ad esempio 2 oppure 1,5.",
       vatRate: "Inserisci un'aliquota come 22.",
       total: "Il totale deve essere maggiore di zero, fino a {{maximum}}.",
     },

@@ -9,10 +9,8 @@ export const profile: Translation<"profile"> = {
   },
   notifications: {
     label: "Notifiche",
-    customer:
-      "Anche se le disattivi, ti avvisiamo se spostiamo o annulliamo una visita.",
-    staff:
-      "Anche se le disattivi, ti avvisiamo di emergenze e visite spostate o annullate.",
+    customer: "Ti avvisiamo sempre se spostiamo o annulliamo una visita.",
+    staff: "Ti avvisiamo sempre di emergenze e visite spostate o annullate.",
   },
   language: { label: "Lingua", automatic: "Come il telefono" },
   supportChat: "Scrivi all'assistenza",
@@ -33,8 +31,7 @@ export const profile: Translation<"profile"> = {
     phone: "Numero di telefono",
     phoneHint: "Accedi con questo numero, quindi non si può cambiare.",
     email: "E-mail",
-    emailHint:
-      "Una volta confermata, riceve gli aggiornamenti e, se vuoi, i codici di accesso.",
+    emailHint: "Per aggiornamenti e codici di accesso, dopo la conferma.",
     saved: "Dati salvati",
   },
   email: {

@@ -8,7 +8,7 @@ export const reminders: Translation<"reminders"> = {
     message: "Vuoi un promemoria un'ora prima?",
     add: "Aggiungi al calendario",
     added:
-      "Riceverai un avviso un'ora prima. Se la visita cambia, si aggiorna quando apri l'app.",
+      "Riceverai un avviso un'ora prima. Se la visita cambia, il promemoria si aggiorna quando apri l'app.",
   },
   visit: {
     label: "Promemoria",

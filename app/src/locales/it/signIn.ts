@@ -31,14 +31,14 @@ export const signIn: Translation<"signIn"> = {
   },
   setup: {
     title: "Crea il tuo profilo",
-    instructions: "Dicci di chi chiedere e dove venire.",
+    instructions: "Dicci come ti chiami e dove ti troviamo.",
     defaultAddress: "Indirizzo predefinito",
     save: "Salva e continua",
     changeNumber: "Cambia numero",
   },
   signedOut: {
     expired:
-      "La sessione è scaduta. Accedi di nuovo per riprendere da dove eri.",
+      "La sessione è scaduta. Accedi di nuovo per riprendere da dove avevi lasciato.",
     revoked: "Questo telefono è stato disconnesso dal tuo account.",
     deleted: "Il tuo account e i tuoi dati sono stati eliminati.",
   },

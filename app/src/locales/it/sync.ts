@@ -21,6 +21,7 @@ export const sync: Translation<"sync"> = {
     denied: {
       camera: "L'accesso alla fotocamera è disattivato.",
       photoLibrary: "L'accesso alle foto è disattivato.",
+      both: "L'accesso a fotocamera e foto è disattivato.",
     },
     deniedHint:
       "Per allegare foto, consenti l'accesso nelle impostazioni del telefono.",

@@ -28,7 +28,7 @@ export const team: Translation<"team"> = {
     backToTeam: "Vai alla squadra",
     trades: "Settori",
     tradesHint:
-      "Servono a proporre le visite. Chi lavora in ufficio non ne ha.",
+      "Servono a suggerire il tecnico. Chi lavora in ufficio non ne ha.",
     duties: "Incarichi",
     onCall: "Reperibile",
     onCallHint: "Riceve subito le emergenze, di giorno e di notte.",

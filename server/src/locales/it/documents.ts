@@ -21,7 +21,7 @@ export const documents: Translation<"documents"> = {
     statuses: {
       expired: "Scaduto",
       accepted: "Accettato",
-      acceptedByPhone: "Accettato al telefono",
+      acceptedByPhone: "Accettato per telefono",
       declined: "Rifiutato",
       replaced: "Sostituito da uno più recente",
       voided: "Non più valido",

@@ -4,7 +4,7 @@ export const workReport: Translation<"workReport"> = {
   title: "Rapporto di intervento",
   fileName: "rapporto-{{number}}-{{date}}.pdf",
   customer: "Cliente",
-  visit: "Intervento",
+  visit: "Visita",
   technician: "Tecnico",
   workDone: "Lavoro svolto",
   parts: "Materiali utilizzati",
@@ -12,7 +12,7 @@ export const workReport: Translation<"workReport"> = {
   signature: "Firma del cliente",
   outcomes: {
     done: "Lavoro concluso",
-    return_needed: "Serve un altro intervento",
+    return_needed: "Serve un'altra visita",
     quote_to_follow: "Seguirà un preventivo",
   },
 }
