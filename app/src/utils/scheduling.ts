@@ -26,6 +26,15 @@ export function canOfferSlots(request: RequestDetail): boolean {
   )
 }
 
+/** Whether a request's appointment card belongs above its quotes. */
+export function isAppointmentFirst(request: RequestDetail): boolean {
+  const hasPlannedVisit =
+    request.hasOpenOffer || findConfirmedVisit(request) !== undefined
+  return (
+    hasPlannedVisit && request.quotes.every(({ status }) => status !== "sent")
+  )
+}
+
 /** Lists the slots of the open offer that are free and have not begun, soonest first. */
 export function listBookableSlots(
   request: RequestDetail,

@@ -18,6 +18,7 @@ export function DeletionConfirmField(props: DeletionConfirmFieldProps) {
   return (
     <TextField
       label={t("deletion.confirmLabel", { word: CONFIRMATION_WORD })}
+      placeholder={CONFIRMATION_WORD}
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}

@@ -1,19 +1,19 @@
 import { EmptyState } from "components/EmptyState/EmptyState"
-import { Screen } from "components/Screen/Screen"
+import { ScrollScreen } from "components/ScrollScreen/ScrollScreen"
 import { Component, type PropsWithChildren } from "react"
 import { useTranslation } from "react-i18next"
 
 function CrashScreen({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation(["sync", "common"])
   return (
-    <Screen>
+    <ScrollScreen>
       <EmptyState
         picture="offline"
         title={t("crash.title")}
         message={t("crash.message")}
         action={{ label: t("common:actions.retry"), onPress: onRetry }}
       />
-    </Screen>
+    </ScrollScreen>
   )
 }
 

@@ -7,7 +7,7 @@ export function Footer({ children }: PropsWithChildren) {
   const { bottom } = useSafeAreaInsets()
   return (
     <View
-      className="bg-surface"
+      className="border-t border-hairline bg-surface"
       style={{ ...SHADOWS.bottomBar, paddingBottom: bottom }}
     >
       <View className="gap-2 px-4 py-3">{children}</View>

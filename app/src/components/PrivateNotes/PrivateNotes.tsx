@@ -8,6 +8,7 @@ import { useDisclosure } from "hooks/useDisclosure"
 import { useFormat } from "hooks/useFormat"
 import { useRequestWording } from "hooks/useRequestWording"
 import Lock from "lucide-react-native/icons/lock"
+import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { NoteSheet } from "./components/NoteSheet"
@@ -33,6 +34,7 @@ export function PrivateNotes({ request, notes }: PrivateNotesProps) {
         <Button
           variant="text"
           size="compact"
+          icon={Plus}
           label={t("common:actions.add")}
           aria-label={t("notes.add")}
           onPress={noteSheet.open}

@@ -32,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
-      className="flex-row bg-surface px-2"
+      className="flex-row border-t border-hairline bg-surface px-2"
       style={{ ...SHADOWS.bottomBar, paddingBottom: insets.bottom }}
     >
       {state.routes.map((route, index) => {

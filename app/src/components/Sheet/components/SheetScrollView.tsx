@@ -1,3 +1,4 @@
+import { clsx } from "clsx"
 import { InputFocusContext } from "components/Input/InputFocusContext"
 import { useEffect, useRef, useState, type ReactNode } from "react"
 import { ScrollView, View, type TextInput } from "react-native"
@@ -15,6 +16,7 @@ export function SheetScrollView({
   const scrollRef = useRef<ScrollView>(null)
   const contentRef = useRef<View>(null)
   const [focusedInput, setFocusedInput] = useState<TextInput | null>(null)
+  const [isScrolled, setIsScrolled] = useState(false)
   const [viewportHeight, setViewportHeight] = useState(0)
 
   useEffect(() => {
@@ -32,6 +34,12 @@ export function SheetScrollView({
       tabIndex={0}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
+      className={clsx(
+        "border-t",
+        isScrolled ? "border-hairline" : "border-hairline/0"
+      )}
+      scrollEventThrottle={100}
+      onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
       onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
     >
       <View ref={contentRef} collapsable={false} className={contentClassName}>

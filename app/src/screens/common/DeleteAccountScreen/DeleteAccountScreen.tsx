@@ -30,7 +30,7 @@ export function DeleteAccountScreen() {
   return (
     <FormScreen
       header={<Header title={t("deletion.title")} />}
-      contentClassName="gap-6 p-6"
+      contentClassName="gap-6 px-4 py-5"
       footer={
         <SubmitButton
           label={t("deletion.confirm")}

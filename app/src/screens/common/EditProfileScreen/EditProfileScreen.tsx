@@ -51,7 +51,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<"EditProfile">) {
   return (
     <FormScreen
       header={<Header title={t("details.title")} />}
-      contentClassName="gap-6 p-6"
+      contentClassName="gap-6 px-4 py-5"
       footer={
         <SubmitButton
           label={t("common:actions.save")}

@@ -72,6 +72,8 @@ export function EditAddressScreen({
             addressId ? (
               <IconButton
                 icon={Trash}
+                size={20}
+                tone="secondary"
                 label={t("delete")}
                 onPress={deleteDialog.open}
               />
@@ -79,7 +81,7 @@ export function EditAddressScreen({
           }
         />
       }
-      contentClassName="gap-3 p-6"
+      contentClassName="gap-3 px-4 py-5"
       footer={<SubmitButton label={t("save")} action={save} />}
     >
       <AddressFields form={form} />

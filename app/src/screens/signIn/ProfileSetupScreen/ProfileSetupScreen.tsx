@@ -17,7 +17,7 @@ export function ProfileSetupScreen() {
 
   return (
     <FormScreen
-      contentClassName="gap-5 px-6 pb-6 pt-3"
+      contentClassName="gap-5 px-4 pb-5 pt-1.5"
       footer={<SubmitButton label={t("setup.save")} action={save} />}
     >
       <View className="flex-row flex-wrap items-center justify-between">

@@ -32,7 +32,6 @@ export function FirmDetailsScreen({ navigation }: ScreenProps<"FirmDetails">) {
   return (
     <FormScreen
       header={<Header title={t("firm.title")} />}
-      contentClassName="gap-5 p-6"
       footer={
         <SubmitButton
           label={t("common:actions.save")}

@@ -29,10 +29,10 @@ export function DeliveryState({ message }: { message: ChatMessage }) {
   useAnnouncement(hasFailed ? label : null)
 
   return (
-    <View className="max-w-full items-end">
+    <View className="max-w-full items-end pt-0.5">
       <View
         role={hasFailed ? "alert" : undefined}
-        className="max-w-full flex-row items-center gap-1"
+        className="max-w-full flex-row items-center gap-1.5"
       >
         <Icon {...STATE_ICONS[state]} size={14} />
         <Text

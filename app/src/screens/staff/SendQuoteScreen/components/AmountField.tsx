@@ -1,4 +1,5 @@
 import { FormTextField } from "components/FormTextField/FormTextField"
+import { Text } from "components/Text/Text"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useQuoteTotals, type QuoteEditor } from "../useQuoteEditor"
@@ -8,6 +9,7 @@ export function AmountField({ editor }: { editor: QuoteEditor }) {
   const { t } = useTranslation("office")
   const { form, formatMoney } = editor
   const { amountCents, vatCents } = useQuoteTotals(editor)
+  const currencySymbol = formatMoney(0).replace(/[\d\s.,]/g, "")
 
   return (
     <View className="gap-2">
@@ -15,7 +17,12 @@ export function AmountField({ editor }: { editor: QuoteEditor }) {
         control={form.control}
         name="amount"
         label={t("quote.amount")}
-        placeholder={formatMoney(0)}
+        placeholder="0"
+        trailing={
+          <Text variant="hero" weight="medium" tone="secondary">
+            {currencySymbol}
+          </Text>
+        }
         hint={
           amountCents > 0
             ? t("quote.includedVat", { amount: formatMoney(vatCents) })

@@ -9,6 +9,7 @@ import { RequestProgress } from "components/RequestProgress/RequestProgress"
 import { Skeleton } from "components/Skeleton/Skeleton"
 import { StaffAppointmentCard } from "components/StaffAppointmentCard/StaffAppointmentCard"
 import { View } from "react-native"
+import { isAppointmentFirst } from "utils/scheduling"
 import type { RequestActionProps } from "../useRequestDialogs"
 import { EarlierJobs } from "./EarlierJobs"
 import { StaffQuotes } from "./StaffQuotes"
@@ -24,6 +25,14 @@ export function RequestCards({
   dialogs,
 }: RequestCardsProps) {
   const office = officeQuery.currentData
+  const quoteCards = <StaffQuotes key="quotes" request={request} />
+  const appointmentCard = (
+    <StaffAppointmentCard
+      key="appointment"
+      request={request}
+      onOfferSlots={() => dialogs.openDialog("offerSlots")}
+    />
+  )
 
   return (
     <>
@@ -34,11 +43,9 @@ export function RequestCards({
         ))}
         <CustomerCard request={request} />
         <ProblemCard request={request} />
-        <StaffQuotes request={request} />
-        <StaffAppointmentCard
-          request={request}
-          onOfferSlots={() => dialogs.openDialog("offerSlots")}
-        />
+        {isAppointmentFirst(request)
+          ? [appointmentCard, quoteCards]
+          : [quoteCards, appointmentCard]}
         <QueryView
           isCompact
           query={officeQuery}

@@ -46,14 +46,14 @@ export function ArrivalActions({ appointment }: { appointment: Appointment }) {
         <Button
           variant="outlined"
           size="compact"
-          className="grow"
+          className="min-w-[47%] grow"
           label={t("noAccess.title")}
           onPress={noAccessSheet.open}
         />
         <Button
           variant="outlined"
           size="compact"
-          className="grow"
+          className="min-w-[47%] grow"
           {...(isOnWay ? onWayAction : startAction)}
         />
       </View>
