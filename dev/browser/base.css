@@ -88,3 +88,8 @@ body,
 textarea {
   field-sizing: content;
 }
+
+/* An overlay takes the focus when it opens, and a phone draws no ring around it. */
+[tabindex="-1"] {
+  outline: none;
+}

@@ -22,5 +22,6 @@ if (phoneId === null && wideWindow.matches) {
   renderPhone(root, {
     phoneId: phoneId ?? "customer",
     isFramed: query.has("framed"),
+    hasStartFailure: query.has("start-failure"),
   })
 }

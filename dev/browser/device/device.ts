@@ -56,6 +56,8 @@ export function openDevice(phoneId: string) {
     notifications,
     isNetworkEnabled: persist("isNetworkEnabled", true),
     isKeyboardEnabled: persist("isKeyboardEnabled", false),
+    /** Takes effect at the next launch. */
+    fontScale: persist("fontScale", 1),
     /** Null follows the browser's languages. */
     localeTag: persist<string | null>("localeTag", null),
     /** Null when the phone has no position fix. */

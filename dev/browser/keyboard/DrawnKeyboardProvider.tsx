@@ -42,7 +42,7 @@ export function DrawnKeyboardProvider({
     let isFocused = true
     let removeInset: (() => void) | undefined
     void waitForLayout().then(() => {
-      if (isFocused) removeInset = revealField(field)
+      if (isFocused) removeInset = revealField(field, getKeyboardHeight())
     })
     return () => {
       isFocused = false

@@ -1,5 +1,22 @@
 const FIELD_MARGIN_PX = 16
 const PROBE_STEP_PX = 4
+const CARET_LINE_HEIGHT_PX = 44
+
+interface ReactFiber {
+  return: ReactFiber | null
+  memoizedProps: { bottomOffset?: number } | null
+}
+
+/** Reads the `bottomOffset` prop of the enclosing `KeyboardAwareScrollView`, which never reaches the DOM. */
+function findBottomOffset(field: HTMLElement): number {
+  let fiber: ReactFiber | null | undefined = Object.entries(field).find(
+    ([key]) => key.startsWith("__reactFiber$")
+  )?.[1]
+  while (fiber && fiber.memoizedProps?.bottomOffset === undefined) {
+    fiber = fiber.return
+  }
+  return fiber?.memoizedProps?.bottomOffset ?? 0
+}
 
 function findScrollView(field: HTMLElement): HTMLElement | null {
   let ancestor = field.parentElement
@@ -26,7 +43,10 @@ function findVisibleBottom(scrollView: HTMLElement): number {
  * Does the part of keyboard avoidance that needs a native scroll view: adds a
  * content inset and scrolls `field` into view. Returns a function that removes the inset.
  */
-export function revealField(field: HTMLElement): (() => void) | undefined {
+export function revealField(
+  field: HTMLElement,
+  keyboardHeight: number
+): (() => void) | undefined {
   const scrollView = findScrollView(field)
   if (!scrollView) return undefined
 
@@ -39,7 +59,11 @@ export function revealField(field: HTMLElement): (() => void) | undefined {
   scrollView.toggleAttribute("data-keyboard-inset", true)
 
   const fieldBounds = field.getBoundingClientRect()
-  const coveredHeight = fieldBounds.bottom + FIELD_MARGIN_PX - visibleBottom
+  const caretBottom = fieldBounds.top + CARET_LINE_HEIGHT_PX
+  const coveredHeight = Math.max(
+    fieldBounds.bottom + FIELD_MARGIN_PX - visibleBottom,
+    caretBottom + findBottomOffset(field) - (innerHeight - keyboardHeight)
+  )
   scrollView.scrollTop += Math.max(
     0,
     Math.min(coveredHeight, fieldBounds.top - top)
