@@ -35,6 +35,10 @@ async function createCustomer(
 
 export async function createAccounts(server: DemoServer): Promise<DemoUsers> {
   const owner = await signIn(server, OWNER.phone)
+  await owner.call("updateStaffMember", {
+    params: { id: owner.id },
+    body: { trades: [] },
+  })
   const users: Record<string, DemoUser> = { owner }
 
   for (const [key, technician] of Object.entries(TECHNICIANS)) {
