@@ -1,0 +1,23 @@
+import * as accountTours from "./account"
+import * as agendaTours from "./agenda"
+import * as bookingTours from "./booking"
+import * as chatTours from "./chat"
+import * as newRequestTours from "./newRequest"
+import * as officeTours from "./office"
+import * as requestTours from "./requests"
+import * as signInTours from "./signIn"
+import * as teamTours from "./team"
+
+/** The catalogue: together, these tours reach every screen and its states. */
+export const TOURS = [
+  signInTours,
+  requestTours,
+  newRequestTours,
+  chatTours,
+  accountTours,
+  officeTours,
+  agendaTours,
+  teamTours,
+  // Last, since it books an offer that the office tours show as open.
+  bookingTours,
+].flatMap(Object.values)
