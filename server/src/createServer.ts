@@ -1,6 +1,4 @@
 import { once } from "node:events"
-import http from "node:http"
-import https from "node:https"
 import type { AddressInfo } from "node:net"
 import { createAuthenticator } from "./auth/authenticator"
 import type { ServerContext } from "./context"
@@ -9,6 +7,7 @@ import { migrateDatabase } from "./db/migrate"
 import { createPool } from "./db/pool"
 import { createFirmCache } from "./firm/firmCache"
 import { createHttpApp } from "./http/createHttpApp"
+import { createHttpServer } from "./http/createHttpServer"
 import { startJobRunner } from "./jobs/jobRunner"
 import { createEventBus } from "./live/eventBus"
 import { createSocketServer } from "./live/socketServer"
@@ -65,7 +64,7 @@ export async function createServer(
   }
 
   const app = createHttpApp(context, trustedProxyCount)
-  const httpServer = tls ? https.createServer(tls, app) : http.createServer(app)
+  const httpServer = createHttpServer(app, tls)
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS
   const socketServer = createSocketServer(httpServer, context)
   const jobRunner = startJobRunner(context, databaseUrl)

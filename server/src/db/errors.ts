@@ -3,6 +3,8 @@ import pg from "pg"
 // SQLSTATE classes: connection exception, transaction rollback, insufficient resources,
 // object not in prerequisite state, operator intervention.
 const TRANSIENT_SQL_STATE = /^(08|40|53|55|57)/
+// SQLSTATE classes: data exception, integrity constraint violation, transaction rollback.
+const REJECTION_SQL_STATE = /^(22|23|40)/
 const DRIVER_CONNECTION_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying|Client has encountered a connection error)/
 
@@ -12,6 +14,14 @@ export function isConstraintViolation(
 ): boolean {
   return (
     error instanceof pg.DatabaseError && error.constraint === constraintName
+  )
+}
+
+/** True when PostgreSQL rolled a statement back because of its rows or their locks. */
+export function isStatementRejection(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    REJECTION_SQL_STATE.test(error.code ?? "")
   )
 }
 

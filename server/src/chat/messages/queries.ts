@@ -1,6 +1,7 @@
 import type { ClientFrameOf, Message } from "@fusewell/contract"
 import type { Actor } from "../../auth/queries"
 import type { Queryable } from "../../db/database"
+import { createSharedStatement } from "../../db/sharedStatement"
 
 export type MessageReceipt = Pick<Message, "id" | "sequence" | "sentAt">
 
@@ -44,6 +45,41 @@ export function selectMessages(
   )
 }
 
+type MessageInput = Omit<ClientFrameOf<"message:send">, "type"> & {
+  senderId: string
+  isStaff: boolean
+  sentAt: Date
+}
+
+// An UPDATE changes a row once, so a second message to one thread gets no row and runs alone.
+const runMessageInsert = createSharedStatement<MessageInput, InsertedMessage>(
+  (lockOption) => `
+  WITH input AS MATERIALIZED (
+    SELECT fields.* FROM json_to_recordset($1) AS fields (
+      index integer, "threadId" uuid, "senderId" uuid, "isStaff" boolean, "clientId" uuid, text text,
+      "photoId" uuid, "sentAt" timestamptz
+    ), LATERAL (
+      SELECT FROM threads WHERE id = "threadId" AND ("isStaff" OR customer_id = "senderId") AND NOT is_erased
+      FOR NO KEY UPDATE ${lockOption}
+    ) writable_thread
+    WHERE NOT EXISTS (SELECT FROM messages WHERE sender_id = "senderId" AND client_id = "clientId")
+  ), thread AS (
+    UPDATE threads SET last_sequence = last_sequence + 1,
+      last_message_at = greatest(last_message_at, "sentAt"), is_awaiting_reply = NOT "isStaff",
+      customer_unread_count = customer_unread_count + "isStaff"::integer,
+      staff_unread_count = staff_unread_count + (NOT "isStaff")::integer
+    FROM input WHERE threads.id = "threadId"
+    RETURNING input.*, gen_random_uuid() AS message_id, customer_id, request_id, last_sequence, last_message_at
+  ), message AS (
+    INSERT INTO messages (id, thread_id, sequence, sender_id, client_id, text, photo_id, sent_at)
+    SELECT message_id, "threadId", last_sequence, "senderId", "clientId", text, "photoId", last_message_at
+    FROM thread
+  )
+  SELECT index, message_id AS id, last_sequence AS sequence, last_message_at AS "sentAt",
+    customer_id AS "customerId", request_id AS "requestId"
+  FROM thread`
+)
+
 /**
  * Numbers and stores a message in one statement. Resolves with undefined when `sender`
  * may not write to the thread or has already sent `clientId`.
@@ -51,36 +87,18 @@ export function selectMessages(
 export function insertMessage(
   db: Queryable,
   sender: Actor,
-  message: ClientFrameOf<"message:send">,
+  { threadId, clientId, text, photoId }: ClientFrameOf<"message:send">,
   sentAt: Date
 ) {
-  return db.queryOptional<InsertedMessage>(
-    `WITH thread AS (
-       UPDATE threads SET last_sequence = last_sequence + 1,
-         last_message_at = greatest(last_message_at, $7), is_awaiting_reply = NOT $3,
-         customer_unread_count = customer_unread_count + $3::boolean::integer,
-         staff_unread_count = staff_unread_count + (NOT $3)::integer
-       WHERE id = $1 AND ($3 OR customer_id = $2) AND NOT is_erased
-         AND NOT EXISTS (SELECT FROM messages WHERE sender_id = $2 AND client_id = $4)
-       RETURNING id, customer_id, request_id, last_sequence, last_message_at
-     ), message AS (
-       INSERT INTO messages (thread_id, sequence, sender_id, client_id, text, photo_id, sent_at)
-       SELECT id, last_sequence, $2, $4, $5, $6, last_message_at FROM thread
-       RETURNING id, sequence, sent_at
-     )
-     SELECT message.id, message.sequence, message.sent_at AS "sentAt",
-       thread.customer_id AS "customerId", thread.request_id AS "requestId"
-     FROM message, thread`,
-    [
-      message.threadId,
-      sender.id,
-      sender.role === "staff",
-      message.clientId,
-      message.text,
-      message.photoId,
-      sentAt,
-    ]
-  )
+  return runMessageInsert(db, {
+    senderId: sender.id,
+    isStaff: sender.role === "staff",
+    sentAt,
+    threadId,
+    clientId,
+    text,
+    photoId,
+  })
 }
 
 export function selectReceipt(

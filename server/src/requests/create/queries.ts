@@ -1,5 +1,6 @@
 import { foldSearchText, type RequestDetail } from "@fusewell/contract"
 import type { Queryable } from "../../db/database"
+import { createSharedStatement } from "../../db/sharedStatement"
 import { CUSTOMER_JSON, REQUEST_ADDRESS_JSON } from "../queries"
 
 export type RequestFields = Pick<
@@ -25,66 +26,78 @@ type InsertedRequest = Pick<
   "id" | "number" | "threadId" | "customer" | "address" | "lat" | "lng"
 >
 
-const INSERT_REQUEST = `
-  WITH customer AS (
-    SELECT id, display_name, phone, has_signed_in, search_text FROM users
-    WHERE id = $1 AND role = 'customer' AND deleted_at IS NULL FOR KEY SHARE
+interface RequestInput extends RequestFields {
+  takenById: string | undefined
+  clientId: string | undefined
+  searchText: string
+}
+
+const runRequestInsert = createSharedStatement<
+  RequestInput,
+  { request: InsertedRequest }
+>(
+  (lockOption) => `
+  WITH input AS (
+    SELECT fields.*, customer.*, gen_random_uuid() AS request_id, gen_random_uuid() AS thread_id
+    FROM json_to_recordset($1) AS fields (
+      index integer, "userId" uuid, "takenById" uuid, "clientId" uuid, type text, area text,
+      "siteType" text, title text, description text, "isUrgent" boolean, "preferredWindows" jsonb,
+      "nextStep" text, "createdAt" timestamptz, "searchText" text, "addressId" uuid, address jsonb,
+      lat double precision, lng double precision
+    ), LATERAL (
+      SELECT ${CUSTOMER_JSON} AS customer, search_text AS customer_search_text FROM users
+      WHERE id = "userId" AND role = 'customer' AND deleted_at IS NULL FOR KEY SHARE ${lockOption}
+    ) customer
   ), request AS (
     INSERT INTO requests (
-      user_id, taken_by, seen_by, client_id, type, area, site_type, title, description, is_urgent,
+      id, user_id, taken_by, seen_by, client_id, type, area, site_type, title, description, is_urgent,
       preferred_windows, next_step, created_at, updated_at, search_text, customer_search_text,
       address_id, lat, lng, address_label, address_line, city, access_notes
     )
-    SELECT customer.id, $2, $2, $3, $4, $5, $6, $7, $8, $9,
-      $10, $11, $12, $12, concat_ws(' ', $13::text, saved.search_text), customer.search_text,
-      saved.id, coalesce($15, saved.lat), coalesce($16, saved.lng), coalesce($17, saved.label),
-      coalesce($18, saved.line), coalesce($19, saved.city), coalesce($20, saved.access_notes)
-    FROM customer LEFT JOIN LATERAL (
-      SELECT * FROM addresses WHERE id = $14 AND user_id = customer.id FOR KEY SHARE
+    SELECT request_id, "userId", "takenById", "takenById", "clientId", type, area, "siteType", title,
+      description, "isUrgent", "preferredWindows", "nextStep", "createdAt", "createdAt",
+      concat_ws(' ', "searchText", saved.search_text), customer_search_text,
+      saved.id, coalesce(input.lat, saved.lat), coalesce(input.lng, saved.lng),
+      coalesce(address ->> 'label', saved.label), coalesce(address ->> 'line', saved.line),
+      coalesce(address ->> 'city', saved.city), coalesce(address ->> 'accessNotes', saved.access_notes)
+    FROM input LEFT JOIN LATERAL (
+      SELECT * FROM addresses WHERE id = "addressId" AND user_id = "userId" FOR KEY SHARE ${lockOption}
     ) saved ON true
-    WHERE saved.id IS NOT DISTINCT FROM $14
+    WHERE saved.id IS NOT DISTINCT FROM "addressId"
     ON CONFLICT (coalesce(taken_by, user_id), client_id) WHERE client_id IS NOT NULL DO NOTHING
-    RETURNING id, number, user_id, lat, lng, ${REQUEST_ADDRESS_JSON} AS address
+    RETURNING id, number, lat, lng, ${REQUEST_ADDRESS_JSON} AS address
   ), thread AS (
-    INSERT INTO threads (request_id, customer_id) SELECT id, user_id FROM request RETURNING id
+    INSERT INTO threads (id, request_id, customer_id)
+    SELECT thread_id, request_id, "userId" FROM request JOIN input ON request_id = request.id
   )
-  SELECT request.id, request.number, request.address, request.lat, request.lng, thread.id AS "threadId",
-    (SELECT ${CUSTOMER_JSON} FROM customer users) AS customer
-  FROM request, thread`
+  SELECT index, json_build_object(
+    'id', request.id, 'number', number, 'address', request.address, 'lat', request.lat,
+    'lng', request.lng, 'threadId', thread_id, 'customer', customer
+  ) AS request
+  FROM request JOIN input ON request_id = request.id`
+)
 
 /**
  * Stores a request and its thread, with a copy of `fields.address` or of the saved address.
  * Resolves with undefined for a repeated `clientId`, a deleted customer, or an `addressId`
  * that is not the customer's.
  */
-export function insertRequest(
+export async function insertRequest(
   db: Queryable,
   fields: RequestFields,
   { takenById, clientId }: { takenById?: string; clientId?: string }
 ) {
   const { title, address } = fields
-  return db.queryOptional<InsertedRequest>(INSERT_REQUEST, [
-    fields.userId,
+  const searchText = foldSearchText(
+    [title, address?.line, address?.city].join(" ")
+  )
+  const row = await runRequestInsert(db, {
     takenById,
     clientId,
-    fields.type,
-    fields.area,
-    fields.siteType,
-    title,
-    fields.description,
-    fields.isUrgent,
-    JSON.stringify(fields.preferredWindows),
-    fields.nextStep,
-    fields.createdAt,
-    foldSearchText([title, address?.line, address?.city].join(" ")),
-    fields.addressId,
-    fields.lat,
-    fields.lng,
-    address?.label,
-    address?.line,
-    address?.city,
-    address?.accessNotes,
-  ])
+    searchText,
+    ...fields,
+  })
+  return row?.request
 }
 
 export async function selectRequestIdByClientId(
