@@ -60,14 +60,18 @@ export async function createDatabase(databaseName: string): Promise<void> {
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
+  if (!(await hasDatabase(databaseName))) return
+  const identifier = pg.escapeIdentifier(databaseName)
+  // A running server would otherwise reconnect before the drop.
+  await queryBaseDatabase(
+    `ALTER DATABASE ${identifier} ALLOW_CONNECTIONS false`
+  )
   // `WITH (FORCE)` fails for a role that may not end an autovacuum worker.
   await queryBaseDatabase(
     "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user",
     [databaseName]
   )
-  await queryBaseDatabase(
-    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`
-  )
+  await queryBaseDatabase(`DROP DATABASE IF EXISTS ${identifier}`)
 }
 
 export interface TemporaryDatabase {

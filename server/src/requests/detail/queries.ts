@@ -2,6 +2,7 @@ import type { RequestDetail, Role } from "@fusewell/contract"
 import { getCustomerScope } from "../../auth/customerScope"
 import type { Actor } from "../../auth/queries"
 import type { Queryable } from "../../db/database"
+import { createSharedStatement } from "../../db/sharedStatement"
 import { buildPhotoListSql } from "../../photos/queries"
 import { REQUEST_QUOTES_JSON } from "../../quotes/queries"
 import {
@@ -30,7 +31,8 @@ export interface DetailRow extends Omit<
 }
 
 function buildDetailSql(role: Role): string {
-  return `SELECT to_json(detail) AS detail FROM (
+  return `SELECT input.index, to_json(detail) AS detail
+  FROM json_to_recordset($1) AS input (index integer, "requestId" uuid, "customerScope" uuid), LATERAL (
     SELECT ${buildSummaryColumns(role)}, description, address_id AS "addressId", lat, lng,
       preferred_windows AS "preferredWindows", has_open_offer AS "hasOpenOffer",
       ${REQUEST_ADDRESS_JSON} AS address,
@@ -52,13 +54,22 @@ function buildDetailSql(role: Role): string {
       ${REQUEST_QUOTES_JSON} AS quotes,
       ${REQUEST_SLOTS_JSON} AS slots,
       ${REQUEST_APPOINTMENTS_JSON} AS appointments
-    FROM requests WHERE requests.id = $1 AND requests.user_id = coalesce($2, requests.user_id)
+    FROM requests
+    WHERE requests.id = input."requestId"
+      AND requests.user_id = coalesce(input."customerScope", requests.user_id)
   ) detail`
 }
 
-const SELECT_DETAIL: Record<Role, string> = {
-  customer: buildDetailSql("customer"),
-  staff: buildDetailSql("staff"),
+function createDetailStatement(role: Role) {
+  type Input = { requestId: string; customerScope: string | null }
+  return createSharedStatement<Input, { detail: DetailRow }>(() =>
+    buildDetailSql(role)
+  )
+}
+
+const DETAIL_STATEMENTS = {
+  customer: createDetailStatement("customer"),
+  staff: createDetailStatement("staff"),
 }
 
 export async function selectRequestDetail(
@@ -66,9 +77,9 @@ export async function selectRequestDetail(
   actor: Actor,
   requestId: string
 ) {
-  const row = await db.queryOptional<{ detail: DetailRow }>(
-    SELECT_DETAIL[actor.role],
-    [requestId, getCustomerScope(actor)]
-  )
+  const row = await DETAIL_STATEMENTS[actor.role](db, {
+    requestId,
+    customerScope: getCustomerScope(actor),
+  })
   return row?.detail
 }
