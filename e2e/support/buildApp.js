@@ -30,20 +30,19 @@ function hashBuildInputs() {
   return createHash("sha256").update(versions.join()).digest("hex")
 }
 
+export function buildBrowserEntry(buildOptions) {
+  return build({
+    configFile: path.join(ROOT_DIRECTORY, "dev/vite.config.ts"),
+    logLevel: "error",
+    build: { emptyOutDir: true, reportCompressedSize: false, ...buildOptions },
+  })
+}
+
 /** Builds the browser entry for production, unless no input changed since the last build. */
 export default async function buildApp() {
   const stampFile = path.join(BUILD_DIRECTORY, `${hashBuildInputs()}.stamp`)
   if (existsSync(stampFile)) return
 
-  await build({
-    configFile: path.join(ROOT_DIRECTORY, "dev/vite.config.ts"),
-    logLevel: "error",
-    build: {
-      outDir: BUILD_DIRECTORY,
-      emptyOutDir: true,
-      minify: false,
-      reportCompressedSize: false,
-    },
-  })
+  await buildBrowserEntry({ outDir: BUILD_DIRECTORY, minify: false })
   writeFileSync(stampFile, "")
 }

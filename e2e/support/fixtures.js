@@ -48,12 +48,16 @@ export const test = baseTest.extend({
   technician: async ({ server, owner }, use) =>
     use(await createTechnician(server, owner)),
 
-  async appUrl({ server }, use) {
+  buildDirectory: [BUILD_DIRECTORY, { option: true }],
+  /** Where the app's calls and socket go. */
+  apiUrl: ({ server }, use) => use(server.url),
+
+  async appUrl({ server, apiUrl, buildDirectory }, use) {
     const appServer = await preview({
       configFile: false,
       logLevel: "silent",
-      plugins: [createGatewayPlugin(server.url, server.sentMessages)],
-      build: { outDir: BUILD_DIRECTORY },
+      plugins: [createGatewayPlugin(apiUrl, server.sentMessages)],
+      build: { outDir: buildDirectory },
       preview: { host: LOOPBACK_HOST, port: 0 },
     })
     await use(appServer.resolvedUrls.local[0])

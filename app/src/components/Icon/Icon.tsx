@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native"
+import { memo } from "react"
 import { View } from "react-native"
 import type { ColorRole } from "theme/colors"
 import { useTheme } from "theme/ThemeProvider"
@@ -10,11 +11,15 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ icon: Glyph, tone = "primary", size = 20 }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  tone = "primary",
+  size = 20,
+}: IconProps) {
   const { colors } = useTheme()
   return (
     <View aria-hidden>
       <Glyph color={colors[tone]} size={size} strokeWidth={1.9} />
     </View>
   )
-}
+})

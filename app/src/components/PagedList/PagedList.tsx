@@ -1,30 +1,15 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list"
 import { QueryFallback } from "components/QueryView/QueryFallback"
-import type { QueryState } from "components/QueryView/queryState"
 import { StaleNotice } from "components/StaleNotice/StaleNotice"
 import { useAsyncAction } from "hooks/useAsyncAction"
-import {
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from "react"
-import { Keyboard } from "react-native"
-import {
-  flattenPages,
-  type Identified,
-  type PagedData,
-} from "services/api/paging"
+import { usePageWindow, type PagedQueryState } from "hooks/usePageWindow"
+import { useState, type ReactElement, type ReactNode } from "react"
+import { Keyboard, type NativeScrollEvent } from "react-native"
+import type { Identified } from "services/api/paging"
 import { PageFooter } from "./PageFooter"
 
 /** A row that a fast scroll passes is not worth a prefetch. */
 const VIEWABILITY = { itemVisiblePercentThreshold: 50, minimumViewTime: 250 }
-
-interface PagedQueryState<Item> extends QueryState<PagedData<Item>> {
-  hasNextPage: boolean
-  fetchNextPage(): unknown
-}
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -58,17 +43,25 @@ export function PagedList<Item extends Identified>({
   onItemVisible,
   ...listProps
 }: PagedListProps<Item>) {
-  const { currentData, error, isFetching, hasNextPage, fetchNextPage } = query
-  const { items } = useMemo(() => flattenPages(currentData), [currentData])
+  const { currentData, hasNextPage } = query
+  const {
+    items,
+    hasPreviousPage,
+    hasFailed,
+    requestNextPage,
+    requestPreviousPage,
+  } = usePageWindow(query)
   const refresh = useAsyncAction(() => query.refetch())
-  const [endReachedAtCount, setEndReachedAtCount] = useState<number>()
+  const [isNearTop, setIsNearTop] = useState(true)
 
-  // An effect, since a page requested during a refresh would join it and be lost.
-  const needsNextPage =
-    endReachedAtCount === items.length && hasNextPage && !isFetching && !error
-  useEffect(() => {
-    if (needsNextPage) fetchNextPage()
-  }, [needsNextPage, fetchNextPage])
+  function trackPosition({
+    contentOffset,
+    layoutMeasurement,
+  }: NativeScrollEvent) {
+    setIsNearTop(
+      !hasPreviousPage && contentOffset.y <= layoutMeasurement.height
+    )
+  }
 
   return (
     <FlashList
@@ -78,6 +71,12 @@ export function PagedList<Item extends Identified>({
         <>
           {header}
           {currentData && <StaleNotice query={query} />}
+          {hasPreviousPage && (
+            <PageFooter
+              hasFailed={hasFailed}
+              onRetry={query.fetchPreviousPage}
+            />
+          )}
         </>
       }
       ListEmptyComponent={
@@ -93,22 +92,22 @@ export function PagedList<Item extends Identified>({
       }
       ListFooterComponent={
         currentData && hasNextPage ? (
-          <PageFooter
-            hasFailed={Boolean(error) && !isFetching}
-            onRetry={fetchNextPage}
-          />
+          <PageFooter hasFailed={hasFailed} onRetry={query.fetchNextPage} />
         ) : null
       }
       refreshing={refresh.isBusy}
       onRefresh={refresh.runAction}
-      onEndReached={() => setEndReachedAtCount(items.length)}
+      onStartReached={requestPreviousPage}
+      onStartReachedThreshold={1}
+      onEndReached={requestNextPage}
       onEndReachedThreshold={1}
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={({ viewableItems }) => {
         for (const { item } of viewableItems) if (item) onItemVisible?.(item)
       }}
-      // Holding the position would hide a new first row, such as an emergency, above the top.
-      maintainVisibleContentPosition={{ disabled: true }}
+      // Near the top, holding the position would hide a new first row, such as an emergency.
+      maintainVisibleContentPosition={{ disabled: isNearTop }}
+      onScroll={({ nativeEvent }) => trackPosition(nativeEvent)}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       {...listProps}

@@ -8,6 +8,7 @@ import { AreaPicker } from "components/AreaPicker/AreaPicker"
 import { FormTextField } from "components/FormTextField/FormTextField"
 import { SegmentedControl } from "components/SegmentedControl/SegmentedControl"
 import { SymptomChips } from "components/SymptomChips/SymptomChips"
+import { memo } from "react"
 import { useFormContext, useFormState, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -15,7 +16,7 @@ import { listSymptoms, removeSymptoms, type ProblemText } from "utils/symptoms"
 import type { RequestFieldValues } from "./types"
 
 /** The type, area, common symptoms, title and description of a request. */
-export function ProblemFields() {
+export const ProblemFields = memo(function ProblemFields() {
   const { t } = useTranslation("newRequest")
   const { t: translateCommon } = useTranslation()
   const { control, setValue, setFocus } = useFormContext<RequestFieldValues>()
@@ -88,4 +89,4 @@ export function ProblemFields() {
       />
     </View>
   )
-}
+})

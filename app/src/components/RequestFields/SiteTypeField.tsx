@@ -1,11 +1,12 @@
 import { siteTypeSchema } from "@fusewell/contract"
 import { ChipGroup } from "components/ChipGroup/ChipGroup"
 import { Section } from "components/Section/Section"
+import { memo } from "react"
 import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import type { RequestFieldValues } from "./types"
 
-export function SiteTypeField() {
+export const SiteTypeField = memo(function SiteTypeField() {
   const { t } = useTranslation(["newRequest", "common"])
   const { field } = useController<RequestFieldValues, "siteType">({
     name: "siteType",
@@ -23,4 +24,4 @@ export function SiteTypeField() {
       />
     </Section>
   )
-}
+})

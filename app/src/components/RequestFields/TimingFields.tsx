@@ -1,13 +1,14 @@
 import { Card } from "components/Card/Card"
 import { PreferredWindows } from "components/PreferredWindows/PreferredWindows"
 import { SwitchRow } from "components/SwitchRow/SwitchRow"
+import { memo } from "react"
 import { useFormContext, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { canMarkUrgent, canPreferWindows } from "utils/requestTiming"
 import type { RequestFieldValues } from "./types"
 
 /** Preferred windows and urgency. A hidden field keeps its value: send `getApplicableTiming`. */
-export function TimingFields() {
+export const TimingFields = memo(function TimingFields() {
   const { t } = useTranslation("newRequest")
   const { control, setValue } = useFormContext<RequestFieldValues>()
   const [type, area, isUrgent, preferredWindows] = useWatch({
@@ -39,4 +40,4 @@ export function TimingFields() {
       )}
     </>
   )
-}
+})

@@ -1,4 +1,5 @@
 import { clsx } from "clsx"
+import { memo } from "react"
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -32,7 +33,7 @@ export interface TextProps extends NativeTextProps {
   weight?: keyof typeof WEIGHT_CLASSES
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   tone = variant === "label" ? "secondary" : "primary",
   weight = VARIANTS[variant].weight,
@@ -51,4 +52,4 @@ export function Text({
       {...textProps}
     />
   )
-}
+})

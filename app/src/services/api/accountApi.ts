@@ -2,6 +2,7 @@ import type { Address, User } from "@fusewell/contract"
 import { userReceived } from "store/sessionSlice"
 import type { AppThunk } from "store/types"
 import { api } from "./api"
+import { createScreenQueryHook } from "./createScreenQueryHook"
 import { defineMutation, defineQuery } from "./defineEndpoint"
 import { removeItem, replaceItem } from "./paging"
 import { TAG_TYPES, type Tag } from "./tags"
@@ -88,9 +89,12 @@ export const {
   useConfirmEmailMutation,
   useListSessionsQuery,
   useRevokeSessionMutation,
-  useListAddressesQuery,
   useCreateAddressMutation,
   useUpdateAddressMutation,
   useDeleteAddressMutation,
   useEraseCustomerMutation,
 } = accountApi
+
+export const useListAddressesQuery = createScreenQueryHook(
+  accountApi.useListAddressesQuery
+)

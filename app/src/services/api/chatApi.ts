@@ -4,19 +4,26 @@ import type { AxiosInstance } from "axios"
 import type { AppThunk, RootState } from "store/types"
 import { api } from "./api"
 import { callRoute } from "./callRoute"
+import { createScreenQueryHook } from "./createScreenQueryHook"
 import { createQueryFn, defineList, defineQuery } from "./defineEndpoint"
 import {
-  appendOlderPage,
   fetchLatestMessages,
   getNewestSequence,
+  MAX_RUN_LENGTH,
   mergeLatestMessages,
   type MessagePage,
 } from "./messagePages"
-import type { FetchPage } from "./paging"
+import { PAGING_OPTIONS, type CursorTrail, type FetchPage } from "./paging"
 
 interface OlderMessagesArgs {
   threadId: string
+  /** The `nextCursor` of the thread's latest run. */
   cursor: string
+}
+
+interface OlderPageArgs {
+  queryArg: OlderMessagesArgs
+  pageParam: CursorTrail
 }
 
 function bindThread(http: AxiosInstance, id: string): FetchPage<Message> {
@@ -45,7 +52,10 @@ export function storeMessage(message: Message): AppThunk {
   return (dispatch, getState) => {
     const { threadId, sequence } = message
     const page = selectMessages(getState(), threadId)
-    const expectedSequence = page && getNewestSequence(page) + 1
+    const expectedSequence =
+      page && page.items.length < MAX_RUN_LENGTH
+        ? getNewestSequence(page) + 1
+        : undefined
     if (sequence === expectedSequence) {
       dispatch(
         replaceMessages(threadId, ({ items, nextCursor }) => ({
@@ -71,12 +81,28 @@ export function storeReadReceipt(
       message.sequence <= sequence
     )
   }
-  return replaceMessages(threadId, (page) => ({
-    ...page,
-    items: page.items.map((message) =>
+  function markPageRead(page: MessagePage): MessagePage {
+    const items = page.items.map((message): Message =>
       isNewlyRead(message) ? { ...message, state: "read" } : message
-    ),
-  }))
+    )
+    return { ...page, items }
+  }
+
+  return (dispatch, getState) => {
+    dispatch(replaceMessages(threadId, markPageRead))
+    const { selectCachedArgsForQuery, updateQueryData } = chatApi.util
+    for (const args of selectCachedArgsForQuery(
+      getState(),
+      "listOlderMessages"
+    )) {
+      if (args.threadId !== threadId) continue
+      dispatch(
+        updateQueryData("listOlderMessages", args, (draft) => {
+          draft.pages = draft.pages.map(markPageRead)
+        })
+      )
+    }
+  }
 }
 
 export const chatApi = api.injectEndpoints({
@@ -103,27 +129,41 @@ export const chatApi = api.injectEndpoints({
         mergeLatestMessages(original(draft) ?? draft, latest),
       providesTags: (_page, _error, id) => [{ type: "Messages", id }],
     }),
-    loadOlderMessages: build.mutation<MessagePage, OlderMessagesArgs>({
+    listOlderMessages: build.infiniteQuery<
+      MessagePage,
+      OlderMessagesArgs,
+      CursorTrail
+    >({
       queryFn: createQueryFn(
-        ({ threadId, cursor }: OlderMessagesArgs, { http }) =>
-          bindThread(http, threadId)({ cursor, limit: LIMITS.pageSize.max })
+        ({ queryArg, pageParam }: OlderPageArgs, { http }) => {
+          const fetchPage = bindThread(http, queryArg.threadId)
+          const cursor = pageParam.at(-1) ?? queryArg.cursor
+          return fetchPage({ cursor, limit: LIMITS.pageSize.max })
+        }
       ),
-      async onQueryStarted({ threadId }, { dispatch, queryFulfilled }) {
-        const reply = await queryFulfilled.catch(() => undefined)
-        if (!reply) return
-        dispatch(
-          replaceMessages(threadId, (page) => appendOlderPage(page, reply.data))
-        )
-      },
+      infiniteQueryOptions: PAGING_OPTIONS,
+      providesTags: (_pages, _error, { threadId }) => [
+        { type: "Messages", id: threadId },
+      ],
+      keepUnusedDataFor: 0,
     }),
   }),
 })
 
 export const {
   useListThreadsInfiniteQuery,
-  useCountThreadsQuery,
-  useGetSupportThreadQuery,
-  useGetThreadQuery,
-  useListMessagesQuery,
-  useLoadOlderMessagesMutation,
+  useListOlderMessagesInfiniteQuery,
 } = chatApi
+
+export const useCountThreadsQuery = createScreenQueryHook(
+  chatApi.useCountThreadsQuery
+)
+export const useGetSupportThreadQuery = createScreenQueryHook(
+  chatApi.useGetSupportThreadQuery
+)
+export const useGetThreadQuery = createScreenQueryHook(
+  chatApi.useGetThreadQuery
+)
+export const useListMessagesQuery = createScreenQueryHook(
+  chatApi.useListMessagesQuery
+)

@@ -1,8 +1,9 @@
-import type {
-  Page,
-  RouteInput,
-  RouteName,
-  RouteResponse,
+import {
+  LIMITS,
+  type Page,
+  type RouteInput,
+  type RouteName,
+  type RouteResponse,
 } from "@fusewell/contract"
 import type {
   BaseQueryApi,
@@ -11,14 +12,17 @@ import type {
 } from "@reduxjs/toolkit/query"
 import type { AxiosInstance } from "axios"
 import type { AppDispatch, AppThunk, RootState } from "store/types"
-import type { ThunkExtra } from "./api"
+import { api, type ThunkExtra } from "./api"
 import { toApiError, type ApiError } from "./ApiError"
 import { callRoute } from "./callRoute"
 import {
-  flattenPages,
-  refreshList,
+  getFirstPage,
+  hasDisjointPages,
+  PAGING_OPTIONS,
+  type CursorTrail,
   type FetchPage,
   type Identified,
+  type ListPage,
   type PagedData,
 } from "./paging"
 import type { Tag, TagType } from "./tags"
@@ -123,29 +127,36 @@ export function defineMutation<Name extends RouteName>(
 export function defineList<Name extends ListRouteName>(
   build: Builder,
   name: Name,
-  tag: Tag
+  tag: Tag,
+  maxPages = PAGING_OPTIONS.maxPages
 ) {
   type Item = ListItem<Name>
-  type PageArgs = { queryArg: RouteInput<Name>; pageParam: string | null }
+  type PageArgs = { queryArg: RouteInput<Name>; pageParam: CursorTrail }
 
-  function loadPage({ queryArg, pageParam }: PageArgs, context: LoadContext) {
+  async function loadPage(
+    { queryArg, pageParam }: PageArgs,
+    context: LoadContext
+  ) {
     const fetchPage: FetchPage<Item> = (pageQuery) => {
       const { query } = queryArg as { query: object }
       const input = { ...queryArg, query: { ...query, ...pageQuery } }
       return callRoute(context.http, name, input) as Promise<Page<Item>>
     }
-    if (pageParam) return fetchPage({ cursor: pageParam })
+    const cursor = pageParam.at(-1)
+    if (!cursor) return fetchPage({})
+    const page = await fetchPage({ cursor, limit: LIMITS.pageSize.max })
     const cachedPages = context.cachedData as PagedData<Item> | undefined
-    return refreshList(flattenPages(cachedPages), fetchPage)
+    return { ...page, firstPage: getFirstPage(cachedPages) }
   }
 
-  return build.infiniteQuery<Page<Item>, RouteInput<Name>, string | null>({
+  return build.infiniteQuery<ListPage<Item>, RouteInput<Name>, CursorTrail>({
     queryFn: createQueryFn(loadPage),
     providesTags: [tag],
-    infiniteQueryOptions: {
-      initialPageParam: null,
-      getNextPageParam: ({ nextCursor }) => nextCursor,
-      refetchCachedPages: false,
+    infiniteQueryOptions: { ...PAGING_OPTIONS, maxPages },
+    async onQueryStarted(_args, { dispatch, queryFulfilled }) {
+      const reply = await queryFulfilled.catch(() => undefined)
+      if (reply && hasDisjointPages(reply.data))
+        dispatch(api.util.invalidateTags([tag]))
     },
   })
 }

@@ -7,6 +7,9 @@ export type MessagePage = Page<Message>
 /** After a longer gap the cached messages are dropped, and load again on scroll. */
 const MAX_CATCH_UP_COUNT = 500
 
+/** A run that live messages have grown to this length starts anew from the latest page. */
+export const MAX_RUN_LENGTH = 2000
+
 export function getNewestSequence(page: MessagePage): number {
   return page.items[0]?.sequence ?? 0
 }
@@ -19,11 +22,14 @@ function countMissingBetween(newer: MessagePage, older: MessagePage): number {
   return getOldestSequence(newer) - getNewestSequence(older) - 1
 }
 
+/** False also for a run that storage truncated, which has lost its cursor. */
+function canExtendRun(page: MessagePage): boolean {
+  const isTruncated = !page.nextCursor && getOldestSequence(page) > 1
+  return !isTruncated && page.items.length < MAX_RUN_LENGTH
+}
+
 /** Appends `older` to `page` when the two join without a gap. */
-export function appendOlderPage(
-  page: MessagePage,
-  older: MessagePage
-): MessagePage {
+function appendOlderPage(page: MessagePage, older: MessagePage): MessagePage {
   const oldestSequence = getOldestSequence(page)
   const items = older.items.filter(({ sequence }) => sequence < oldestSequence)
   if (items[0]?.sequence !== oldestSequence - 1) return page
@@ -35,8 +41,11 @@ export async function fetchLatestMessages(
   cached: MessagePage | undefined,
   fetchPage: FetchPage<Message>
 ): Promise<MessagePage> {
+  if (!cached || !canExtendRun(cached))
+    return fetchPage({ limit: LIMITS.pageSize.max })
+
   let page = await fetchPage({})
-  while (cached && page.nextCursor) {
+  while (page.nextCursor) {
     const missingCount = countMissingBetween(page, cached)
     if (missingCount <= 0 || missingCount > MAX_CATCH_UP_COUNT) break
     const limit = Math.min(missingCount, LIMITS.pageSize.max)
@@ -60,6 +69,5 @@ export function mergeLatestMessages(
       : message
   })
   const page = { ...latest, items: [...newer, ...refreshed] }
-  const isTruncated = !cached.nextCursor && getOldestSequence(cached) > 1
-  return isTruncated ? page : appendOlderPage(page, cached)
+  return canExtendRun(cached) ? appendOlderPage(page, cached) : page
 }

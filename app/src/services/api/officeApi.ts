@@ -1,6 +1,7 @@
 import type { PrivateNote } from "@fusewell/contract"
 import type { AppThunk } from "store/types"
 import { api } from "./api"
+import { createScreenQueryHook } from "./createScreenQueryHook"
 import { defineMutation, defineQuery } from "./defineEndpoint"
 import { replaceItem } from "./paging"
 import { requestReplyOptions } from "./requestApi"
@@ -56,7 +57,6 @@ export const officeApi = api.injectEndpoints({
 })
 
 export const {
-  useGetOfficeDetailQuery,
   useAddPrivateNoteMutation,
   useMarkRequestSeenMutation,
   useSetRequestUrgencyMutation,
@@ -64,3 +64,7 @@ export const {
   useCreatePhonedInRequestMutation,
   useCorrectCustomerPhoneMutation,
 } = officeApi
+
+export const useGetOfficeDetailQuery = createScreenQueryHook(
+  officeApi.useGetOfficeDetailQuery
+)

@@ -1,20 +1,69 @@
-import { LIMITS, type Page } from "@fusewell/contract"
+import type { Page } from "@fusewell/contract"
 import type { InfiniteData } from "@reduxjs/toolkit/query"
 
 export interface Identified {
   id: string
 }
 
-export type PagedData<Item> = InfiniteData<Page<Item>, string | null>
+/** The cursors that lead to a page, since the server pages only forward. Its length is the page's index. */
+export type CursorTrail = string[]
+
+export interface ListPage<Item> extends Page<Item> {
+  /** On later pages: the list's first page, which stays available offline after it is unloaded. */
+  firstPage?: Page<Item>
+}
+
+export type PagedData<Item> = InfiniteData<ListPage<Item>, CursorTrail>
 
 export type FetchPage<Item> = (query: {
   cursor?: string
   limit?: number
 }) => Promise<Page<Item>>
 
+/** Loading a further page unloads the one at the other end. */
+export const MAX_PAGE_COUNT = 3
+
+export const PAGING_OPTIONS = {
+  initialPageParam: [],
+  maxPages: MAX_PAGE_COUNT,
+  getNextPageParam: (
+    page: Page<unknown>,
+    _pages: unknown,
+    trail: CursorTrail
+  ) => (page.nextCursor ? [...trail, page.nextCursor] : null),
+  getPreviousPageParam: (
+    _page: unknown,
+    _pages: unknown,
+    trail: CursorTrail
+  ) => (trail.length > 0 ? trail.slice(0, -1) : null),
+}
+
+export function getStartPageIndex(
+  data: PagedData<unknown> | undefined
+): number {
+  return data?.pageParams[0]?.length ?? 0
+}
+
+export function getFirstPage<Item>(
+  data: PagedData<Item> | undefined
+): Page<Item> | undefined {
+  const page = data?.pages[0]
+  return page?.firstPage ?? page
+}
+
+/** True when a reloaded page no longer ends where the next one starts, since rows came or went meanwhile. */
+export function hasDisjointPages({
+  pages,
+  pageParams,
+}: PagedData<unknown>): boolean {
+  return pageParams
+    .slice(1)
+    .some((trail, index) => trail.at(-1) !== pages[index]?.nextCursor)
+}
+
 /** Joins the loaded pages. An item that moved between two fetches appears once. */
 export function flattenPages<Item extends Identified>(
-  data: PagedData<Item> | undefined
+  data: { pages: Page<Item>[] } | undefined
 ): Page<Item> {
   const pages = data?.pages ?? []
   const itemsById = new Map<string, Item>()
@@ -25,32 +74,6 @@ export function flattenPages<Item extends Identified>(
     items: [...itemsById.values()],
     nextCursor: pages.at(-1)?.nextCursor ?? null,
   }
-}
-
-/**
- * Refreshes a list of any length with one request: the head is fetched anew,
- * and loaded items beyond the largest page stay, which keeps the scroll position.
- */
-export async function refreshList<Item extends Identified>(
-  loaded: Page<Item>,
-  fetchPage: FetchPage<Item>
-): Promise<Page<Item>> {
-  const { default: defaultSize, max: maxSize } = LIMITS.pageSize
-  const loadedCount = loaded.items.length
-  const head = await fetchPage(
-    loadedCount > defaultSize ? { limit: Math.min(loadedCount, maxSize) } : {}
-  )
-  if (loadedCount <= maxSize || head.nextCursor === null) return head
-
-  const lastHeadId = head.items.at(-1)?.id
-  const joinIndex = loaded.items.findIndex(({ id }) => id === lastHeadId)
-  if (joinIndex === -1) return head
-
-  const headIds = new Set(head.items.map(({ id }) => id))
-  const tail = loaded.items
-    .slice(joinIndex)
-    .filter(({ id }) => !headIds.has(id))
-  return { items: [...head.items, ...tail], nextCursor: loaded.nextCursor }
 }
 
 /** Replaces the element that has `item`'s id. Returns false when there is none. */

@@ -1,6 +1,7 @@
 import { requestSummarySchema, type RequestDetail } from "@fusewell/contract"
 import type { AppThunk } from "store/types"
 import { api } from "./api"
+import { createScreenQueryHook } from "./createScreenQueryHook"
 import { defineList, defineMutation, defineQuery } from "./defineEndpoint"
 import { createRowUpdate, replaceItem } from "./paging"
 import { getRequestTags, type Tag } from "./tags"
@@ -86,9 +87,12 @@ export const requestApi = api.injectEndpoints({
   }),
 })
 
-export const {
-  useListRequestsInfiniteQuery,
-  useCountRequestsQuery,
-  useGetRequestQuery,
-  useSetRequestStatusMutation,
-} = requestApi
+export const { useListRequestsInfiniteQuery, useSetRequestStatusMutation } =
+  requestApi
+
+export const useGetRequestQuery = createScreenQueryHook(
+  requestApi.useGetRequestQuery
+)
+export const useCountRequestsQuery = createScreenQueryHook(
+  requestApi.useCountRequestsQuery
+)

@@ -2,6 +2,7 @@ import type { Appointment, RouteInput, Slot } from "@fusewell/contract"
 import type { AppThunk } from "store/types"
 import { getWeekStart } from "utils/wallTime"
 import { api } from "./api"
+import { createScreenQueryHook } from "./createScreenQueryHook"
 import { defineList, defineMutation, defineQuery } from "./defineEndpoint"
 import { createRowUpdate, replaceItem } from "./paging"
 import { updateRequest } from "./requestApi"
@@ -89,7 +90,13 @@ export const schedulingApi = api.injectEndpoints({
     }),
     bookSlot: defineMutation(build, "bookSlot", bookingOptions),
     bookDirectly: defineMutation(build, "bookDirectly", bookingOptions),
-    listAppointments: defineList(build, "listAppointments", "Schedule"),
+    // One person's visits are few, and the time-off check reads all of them.
+    listAppointments: defineList(
+      build,
+      "listAppointments",
+      "Schedule",
+      Infinity
+    ),
     getAppointment: defineQuery(build, "getAppointment", {
       provides: getScheduleTags,
     }),
@@ -126,5 +133,8 @@ export const {
   useCancelAppointmentMutation,
   useRescheduleAppointmentMutation,
   useRequestAnotherTimeMutation,
-  useGetAgendaQuery,
 } = schedulingApi
+
+export const useGetAgendaQuery = createScreenQueryHook(
+  schedulingApi.useGetAgendaQuery
+)

@@ -1,6 +1,7 @@
 import type { StaffMember, TimeOff } from "@fusewell/contract"
 import type { AppThunk } from "store/types"
 import { api } from "./api"
+import { createScreenQueryHook } from "./createScreenQueryHook"
 import { defineMutation, defineQuery } from "./defineEndpoint"
 import { removeItem, replaceItem } from "./paging"
 import type { Tag } from "./tags"
@@ -61,10 +62,13 @@ export const staffApi = api.injectEndpoints({
 })
 
 export const {
-  useListStaffQuery,
   useAddStaffMemberMutation,
   useUpdateStaffMemberMutation,
   useRemoveStaffMemberMutation,
   useAddTimeOffMutation,
   useRemoveTimeOffMutation,
 } = staffApi
+
+export const useListStaffQuery = createScreenQueryHook(
+  staffApi.useListStaffQuery
+)

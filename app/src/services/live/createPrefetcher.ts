@@ -13,7 +13,11 @@ import type {
 } from "services/engine/types"
 import type { PhotoCache } from "services/photos/createPhotoCache"
 import { addDays, getWallDate, toWallTime } from "utils/wallTime"
-import { prefetchThread, type QuerySubscription } from "./prefetch"
+import {
+  prefetchStaffLists,
+  prefetchThread,
+  type QuerySubscription,
+} from "./prefetch"
 
 /**
  * Subscribes to what must open offline even if no screen has shown it. A
@@ -36,6 +40,16 @@ export function createPrefetcher(
         : [
             dispatch(accountApi.endpoints.listAddresses.initiate()),
             dispatch(chatApi.endpoints.getSupportThread.initiate()),
+            dispatch(
+              chatApi.endpoints.listThreads.initiate({
+                query: { filter: "all" },
+              })
+            ),
+            dispatch(
+              schedulingApi.endpoints.listAppointments.initiate({
+                query: { period: "upcoming" },
+              })
+            ),
           ]),
     ]
   }
@@ -79,6 +93,7 @@ export function createPrefetcher(
     const { user, firm } = store.getState().session
     if (user?.role !== "staff" || trigger === "network") return
 
+    dispatch(prefetchStaffLists())
     const today = getWallDate(toWallTime(Date.now(), firm?.utcOffsetMin ?? 0))
     const dates = [today, addDays(today, 1)]
     const visits = (await Promise.all(dates.map(fetchVisits))).flat()

@@ -1,5 +1,6 @@
 import {
   isAnyOf,
+  isAsyncThunkAction,
   isFulfilled,
   isRejected,
   type Middleware,
@@ -9,6 +10,7 @@ import type { AppDispatch, AppThunk, RootState } from "store/types"
 import { listCacheEntries, removeUnusedEntry } from "./cacheEntries"
 import {
   getMaxEntryCount,
+  hasLaterPages,
   toCacheEntry,
   toSnapshot,
   type CacheEntries,
@@ -26,6 +28,16 @@ function restoreDroppedEntries(previousEntries: CacheEntries): AppThunk {
       if (snapshot) queries[cacheKey] = toCacheEntry(snapshot)
     }
     if (Object.keys(queries).length > 0) dispatch(entriesRestored({ queries }))
+  }
+}
+
+/** A list that no screen shows goes back to its first page, where it will reopen. */
+function truncateUnusedLists(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState()
+    const lists = listCacheEntries(state).filter(hasLaterPages)
+    for (const list of lists) dispatch(removeUnusedEntry(list))
+    if (lists.length > 0) dispatch(restoreDroppedEntries(state.api.queries))
   }
 }
 
@@ -58,11 +70,10 @@ export const cacheMiddleware: Middleware<object, RootState, AppDispatch> =
   ({ dispatch, getState }) =>
   (next) =>
   (action) => {
-    if (!canInvalidate(action)) return next(action)
-
     const previousEntries = getState().api.queries
     const result = next(action)
-    dispatch(restoreDroppedEntries(previousEntries))
+    if (canInvalidate(action)) dispatch(restoreDroppedEntries(previousEntries))
+    if (isAsyncThunkAction(action)) dispatch(truncateUnusedLists())
     if (isFulfilled(action)) dispatch(evictOldestEntries())
     return result
   }

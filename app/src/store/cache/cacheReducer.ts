@@ -3,6 +3,7 @@ import { api } from "services/api/api"
 import type { KeyValueStorage } from "services/ports/KeyValueStorage"
 import { createAccountRecords } from "services/storage/accountRecords"
 import {
+  hasSameSnapshot,
   snapshotSchema,
   toCacheEntry,
   toSnapshot,
@@ -31,7 +32,7 @@ export function createCacheReducer(storage: KeyValueStorage) {
   async function writeEntries(entries: CacheEntries) {
     for (const cacheKey of Object.keys({ ...writtenEntries, ...entries })) {
       const entry = entries[cacheKey]
-      if (entry === writtenEntries[cacheKey]) continue
+      if (hasSameSnapshot(entry, writtenEntries[cacheKey])) continue
       const snapshot = entry && toSnapshot(entry)
       if (snapshot) records.write(cacheKey, snapshot)
       else records.remove(cacheKey)

@@ -7,7 +7,7 @@ import {
 } from "@fusewell/contract"
 import { QueryStatus } from "@reduxjs/toolkit/query"
 import { isGoneError } from "services/api/ApiError"
-import { flattenPages, type PagedData } from "services/api/paging"
+import { getFirstPage, type PagedData } from "services/api/paging"
 import type { RootState } from "store/types"
 import * as z from "zod"
 
@@ -51,8 +51,12 @@ export const snapshotSchema = z
   })
 export type Snapshot = z.infer<typeof snapshotSchema>
 
-function isPagedData(data: unknown): data is PagedData<{ id: string }> {
+function isPagedData(data: unknown): data is PagedData<unknown> {
   return typeof data === "object" && data !== null && "pages" in data
+}
+
+export function hasLaterPages({ data }: CacheEntry): boolean {
+  return isPagedData(data) && data.pageParams.some((trail) => trail.length > 0)
 }
 
 /** Searches are not kept: their arguments hold customers' names. */
@@ -71,8 +75,7 @@ function truncatePage<Item>(page: Page<Item>, maxCount: number): Page<Item> {
 
 function truncateData({ endpointName, data }: CacheEntry): unknown {
   if (isPagedData(data)) {
-    const page = truncatePage(flattenPages(data), LIMITS.pageSize.default)
-    return { pages: [page], pageParams: [null] }
+    return { pages: [getFirstPage(data)], pageParams: [[]] }
   }
   if (endpointName === "listMessages") {
     return truncatePage(data as Page<unknown>, LIMITS.pageSize.max)
@@ -87,6 +90,18 @@ export function toSnapshot(entry: CacheEntry): Snapshot | undefined {
   if (getMaxEntryCount(entry) === 0 || isGoneError(error)) return undefined
   const data = truncateData(entry)
   return { endpointName, originalArgs, data, fulfilledTimeStamp }
+}
+
+/** True across the start of a refetch, which changes nothing that is stored. */
+export function hasSameSnapshot(
+  first?: CacheEntry,
+  second?: CacheEntry
+): boolean {
+  return (
+    first?.data === second?.data &&
+    first?.fulfilledTimeStamp === second?.fulfilledTimeStamp &&
+    first?.error === second?.error
+  )
 }
 
 export function toCacheEntry(snapshot: Snapshot): CacheEntry {

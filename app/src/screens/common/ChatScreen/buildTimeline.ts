@@ -44,9 +44,14 @@ interface TimelineSource {
   /** Oldest first. */
   events: RequestEvent[]
   user: User
+  /** True when the thread's latest messages are not among `messages`. */
+  hasNewer?: boolean
 }
 
-function toChatMessage(item: OutboxItemOf<"message">, user: User): ChatMessage {
+export function toChatMessage(
+  item: OutboxItemOf<"message">,
+  user: User
+): ChatMessage {
   return {
     clientId: item.clientId,
     senderId: user.id,
@@ -137,6 +142,8 @@ export function buildTimeline(source: TimelineSource): TimelineRow[] {
   }
 
   for (const message of [...source.messages].reverse()) addMessage(message)
+  if (source.hasNewer) return rows
+
   addEventsUntil(Infinity)
   for (const message of listUnsentMessages(source)) addMessage(message)
   return rows

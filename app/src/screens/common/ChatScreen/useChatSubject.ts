@@ -1,7 +1,8 @@
-import type { RequestDetail, Thread } from "@fusewell/contract"
+import type { Thread } from "@fusewell/contract"
 import { skipToken } from "@reduxjs/toolkit/query"
 import type { RootStackParamList } from "navigation/types"
 import { isGoneError } from "services/api/ApiError"
+import { toThread } from "services/api/cachedThread"
 import {
   useGetSupportThreadQuery,
   useGetThreadQuery,
@@ -12,16 +13,6 @@ export type ChatSubject = Pick<
   Thread,
   "id" | "request" | "customerId" | "customerName" | "customerPhone"
 >
-
-function toChatSubject(request: RequestDetail): ChatSubject {
-  return {
-    id: request.threadId,
-    request,
-    customerId: request.customer.id,
-    customerName: request.customer.fullName,
-    customerPhone: request.customer.phone,
-  }
-}
 
 function toIdArgs(id: string | null | undefined) {
   return id ? { params: { id } } : skipToken
@@ -40,6 +31,6 @@ export function useChatSubject(params: RootStackParamList["Chat"]) {
 
   const subject = isGoneError(threadQuery.error)
     ? undefined
-    : (thread ?? (request && toChatSubject(request)))
+    : (thread ?? (request && toThread(request)))
   return { subject, request, threadQuery }
 }

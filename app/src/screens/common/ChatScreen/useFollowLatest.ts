@@ -7,8 +7,9 @@ const END_THRESHOLD_PX = 100
 /**
  * Keeps a list at its end until the user scrolls up. FlashList's own threshold
  * goes by distance alone, so a burst of new rows makes it stop following.
+ * With `hasNewer`, the end of `rows` is not the end of the list.
  */
-export function useFollowLatest<Row>(rows: Row[]) {
+export function useFollowLatest<Row>(rows: Row[], hasNewer: boolean) {
   const listRef = useRef<FlashListRef<Row>>(null)
   const lastPositionRef = useRef({ offset: 0, distanceToEnd: 0 })
   const [isFollowing, setIsFollowing] = useState(true)
@@ -28,7 +29,7 @@ export function useFollowLatest<Row>(rows: Row[]) {
 
     const hasMovedUp =
       offset < last.offset && distanceToEnd > last.distanceToEnd
-    if (distanceToEnd <= END_THRESHOLD_PX) setIsFollowing(true)
+    if (distanceToEnd <= END_THRESHOLD_PX) setIsFollowing(!hasNewer)
     else if (hasMovedUp) setIsFollowing(false)
   }
 

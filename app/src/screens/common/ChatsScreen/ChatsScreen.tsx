@@ -17,6 +17,7 @@ import {
 } from "services/api/chatApi"
 import { NoThreads } from "./components/NoThreads"
 import { ThreadRow } from "./components/ThreadRow"
+import { useUnlistedThreads } from "./useUnlistedThreads"
 
 function renderThread({ item }: ListRenderItemInfo<Thread>) {
   return <ThreadRow thread={item} />
@@ -30,6 +31,8 @@ export function ChatsScreen() {
   const [filter, setFilter] = useState<"all" | "awaiting_reply">("all")
   const query = useListThreadsInfiniteQuery({ query: { filter } })
   const awaitingCount = useCountThreadsQuery().data?.awaitingReply
+  const unlistedThreads = useUnlistedThreads(query.currentData)
+  const hasUnlistedRows = filter === "all" && unlistedThreads.length > 0
 
   function prefetchChat({ id, requestId }: Thread): void {
     prefetchThread(id)
@@ -69,13 +72,21 @@ export function ChatsScreen() {
       <PagedList
         key={filter}
         query={query}
+        header={
+          hasUnlistedRows &&
+          unlistedThreads.map((thread) => (
+            <ThreadRow key={thread.id} thread={thread} />
+          ))
+        }
         renderItem={renderThread}
         onItemVisible={prefetchChat}
         emptyState={
-          <NoThreads
-            isFiltered={filter !== "all"}
-            onClearFilter={() => setFilter("all")}
-          />
+          hasUnlistedRows ? null : (
+            <NoThreads
+              isFiltered={filter !== "all"}
+              onClearFilter={() => setFilter("all")}
+            />
+          )
         }
       />
     </Screen>

@@ -17,16 +17,20 @@ export function HomeScreen() {
   const { prefetchRequest } = usePrefetch()
   const openQuery = useListRequestsInfiniteQuery({ query: { status: "open" } })
   // Also loads History ahead of its tap.
-  const closedQuery = useListRequestsInfiniteQuery({
-    query: { status: "closed" },
-  })
+  const { hasHistory } = useListRequestsInfiniteQuery(
+    { query: { status: "closed" } },
+    {
+      selectFromResult: ({ data }) => ({
+        hasHistory: Boolean(data?.pages[0]?.items.length),
+      }),
+    }
+  )
   const pendingItems = useOutboxItems("request")
   const { listDrafts } = useRequestDrafts()
   const [drafts, setDrafts] = useState(listDrafts)
   useFocusEffect(useCallback(() => setDrafts(listDrafts()), [listDrafts]))
 
   const hasLocalRows = pendingItems.length + drafts.length > 0
-  const hasHistory = Boolean(closedQuery.data?.pages[0]?.items.length)
   const hasUnsentEmergency = pendingItems.some(
     ({ body }) => body.area === "emergency_electrical"
   )

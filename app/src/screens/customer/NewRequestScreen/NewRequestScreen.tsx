@@ -1,5 +1,6 @@
 import { Button } from "components/Button/Button"
 import { ConfirmDialog } from "components/ConfirmDialog/ConfirmDialog"
+import { Deferred } from "components/Deferred/Deferred"
 import { ErrorBanner } from "components/ErrorBanner/ErrorBanner"
 import { FormScreen } from "components/FormScreen/FormScreen"
 import { Header } from "components/Header/Header"
@@ -124,8 +125,10 @@ export function NewRequestScreen({
               onChooseAddress={addressSheet.open}
             />
           </View>
-          <SiteTypeField />
-          <TimingFields />
+          <Deferred>
+            <SiteTypeField />
+            <TimingFields />
+          </Deferred>
         </View>
         <AddressSheet
           site={site}

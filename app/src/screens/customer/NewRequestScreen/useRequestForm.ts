@@ -37,7 +37,14 @@ export function useRequestForm(
     const draft = listDrafts().find((stored) =>
       draftId ? stored.clientId === draftId : stored.area === area
     )
-    if (!draft) return createEmptyDraft({ area, siteType: lastSiteType })
+    if (!draft) {
+      const addressId =
+        addresses?.find(({ isDefault }) => isDefault)?.id ?? null
+      return {
+        ...createEmptyDraft({ area, siteType: lastSiteType }),
+        addressId,
+      }
+    }
     const preferredWindows = draft.preferredWindows.filter(
       ({ end }) => end > now
     )

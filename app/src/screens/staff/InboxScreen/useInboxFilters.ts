@@ -1,5 +1,5 @@
 import type { Area, RequestFilter } from "@fusewell/contract"
-import { useState } from "react"
+import { useMemo, useState } from "react"
 
 /** A search has its own status filter, which starts at `all`: a caller's job may be closed. */
 export function useInboxFilters() {
@@ -10,15 +10,18 @@ export function useInboxFilters() {
   const isSearching = searchQuery !== ""
   if (!isSearching && searchStatus !== "all") setSearchStatus("all")
 
-  return {
-    isSearching,
-    searchQuery,
-    setSearchQuery,
-    status: isSearching ? searchStatus : browsingStatus,
-    setStatus: isSearching ? setSearchStatus : setBrowsingStatus,
-    area,
-    setArea,
-  }
+  return useMemo(
+    () => ({
+      isSearching,
+      searchQuery,
+      setSearchQuery,
+      status: isSearching ? searchStatus : browsingStatus,
+      setStatus: isSearching ? setSearchStatus : setBrowsingStatus,
+      area,
+      setArea,
+    }),
+    [isSearching, searchQuery, searchStatus, browsingStatus, area]
+  )
 }
 
 export type InboxFilters = ReturnType<typeof useInboxFilters>

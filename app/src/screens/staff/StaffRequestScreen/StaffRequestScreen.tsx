@@ -1,3 +1,4 @@
+import { Deferred } from "components/Deferred/Deferred"
 import { QueryView } from "components/QueryView/QueryView"
 import { RequestHeader } from "components/RequestHeader/RequestHeader"
 import { RequestSkeleton } from "components/RequestSkeleton/RequestSkeleton"
@@ -52,7 +53,9 @@ export function StaffRequestScreen({ route }: ScreenProps<"RequestDetail">) {
               officeQuery={officeQuery}
               dialogs={dialogs}
             />
-            <RequestOverlays request={loadedRequest} dialogs={dialogs} />
+            <Deferred>
+              <RequestOverlays request={loadedRequest} dialogs={dialogs} />
+            </Deferred>
           </>
         )}
       </QueryView>

@@ -15,7 +15,7 @@ import { useOutbox } from "hooks/useOutbox"
 import { usePhotoPicker } from "hooks/usePhotoPicker"
 import Plus from "lucide-react-native/icons/plus"
 import SendHorizontal from "lucide-react-native/icons/send-horizontal"
-import { useState } from "react"
+import { memo, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { LocalPhoto } from "services/photos/localPhoto"
@@ -34,7 +34,10 @@ interface ComposerProps {
 }
 
 /** Holds the typed text itself, so that a keystroke renders nothing outside it. */
-export function Composer({ subject, initialText }: ComposerProps) {
+export const Composer = memo(function Composer({
+  subject,
+  initialText,
+}: ComposerProps) {
   const { t } = useTranslation(["chat", "sync"])
   const { t: translateError } = useTranslation("errors")
   const { id: threadId, customerId } = subject
@@ -145,4 +148,4 @@ export function Composer({ subject, initialText }: ComposerProps) {
       </PhotoSourceSheet>
     </View>
   )
-}
+})

@@ -1,17 +1,16 @@
-import type { Message, RequestEvent } from "@fusewell/contract"
+import type { RequestEvent } from "@fusewell/contract"
 import { EmptyState } from "components/EmptyState/EmptyState"
 import { QueryFallback } from "components/QueryView/QueryFallback"
 import { StaleNotice } from "components/StaleNotice/StaleNotice"
 import { Text } from "components/Text/Text"
 import { useCurrentUser } from "hooks/useCurrentUser"
 import { useOutboxItems } from "hooks/useOutbox"
-import { useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { KeyboardStickyView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useListMessagesQuery } from "services/api/chatApi"
-import { buildTimeline } from "../buildTimeline"
+import type { MessagePage } from "services/api/messagePages"
 import type { ChatSubject } from "../useChatSubject"
 import { useReadReceipt } from "../useReadReceipt"
 import { ChatSkeleton } from "./ChatSkeleton"
@@ -19,7 +18,7 @@ import { Composer } from "./Composer"
 import { Timeline } from "./Timeline"
 import { TimelinePlaceholder } from "./TimelinePlaceholder"
 
-const NO_MESSAGES: Message[] = []
+const NO_MESSAGES: MessagePage = { items: [], nextCursor: null }
 const NO_EVENTS: RequestEvent[] = []
 
 interface ConversationProps {
@@ -37,16 +36,12 @@ export function Conversation({
   const { bottom } = useSafeAreaInsets()
   const user = useCurrentUser()
   const query = useListMessagesQuery(subject.id)
-  const messages = query.currentData?.items ?? NO_MESSAGES
+  const latest = query.currentData ?? NO_MESSAGES
   const outboxItems = useOutboxItems(
     "message",
     ({ threadId }) => threadId === subject.id
   )
-  const rows = useMemo(
-    () => buildTimeline({ messages, outboxItems, events, user }),
-    [messages, outboxItems, events, user]
-  )
-  useReadReceipt(messages)
+  useReadReceipt(latest.items)
 
   return (
     <>
@@ -54,11 +49,12 @@ export function Conversation({
       {/* The keyboard moves the messages with the composer, so the list is never laid out anew. */}
       <View className="flex-1 overflow-hidden">
         <KeyboardStickyView offset={{ opened: bottom }} style={{ flex: 1 }}>
-          {messages.length + outboxItems.length > 0 ? (
+          {latest.items.length + outboxItems.length > 0 ? (
             <Timeline
               threadId={subject.id}
-              rows={rows}
-              olderCursor={query.currentData?.nextCursor ?? null}
+              latest={latest}
+              outboxItems={outboxItems}
+              events={events}
             />
           ) : (
             <TimelinePlaceholder>

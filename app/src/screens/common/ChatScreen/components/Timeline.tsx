@@ -1,14 +1,18 @@
+import type { RequestEvent } from "@fusewell/contract"
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list"
 import { IconButton } from "components/IconButton/IconButton"
 import { PageFooter } from "components/PagedList/PageFooter"
+import { useCurrentUser } from "hooks/useCurrentUser"
 import ArrowDown from "lucide-react-native/icons/arrow-down"
-import { memo, useEffect } from "react"
+import { memo, useCallback, useEffect, useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { Keyboard, View } from "react-native"
-import { useLoadOlderMessagesMutation } from "services/api/chatApi"
+import type { MessagePage } from "services/api/messagePages"
+import type { OutboxItemOf } from "services/outbox/outboxItem"
 import { SHADOWS } from "theme/shadows"
-import type { TimelineRow } from "../buildTimeline"
+import { buildTimeline, type TimelineRow } from "../buildTimeline"
 import { useFollowLatest } from "../useFollowLatest"
+import { useMessageWindow } from "../useMessageWindow"
 import { MessageBubble } from "./MessageBubble"
 import { DayLabel, EventLabel } from "./TimelineLabels"
 
@@ -16,8 +20,9 @@ const SCROLL_ANCHORING = { startRenderingFromBottom: true }
 
 interface TimelineProps {
   threadId: string
-  rows: TimelineRow[]
-  olderCursor: string | null
+  latest: MessagePage
+  outboxItems: OutboxItemOf<"message">[]
+  events: RequestEvent[]
 }
 
 function renderRow({ item: row }: ListRenderItemInfo<TimelineRow>) {
@@ -39,26 +44,36 @@ function renderRow({ item: row }: ListRenderItemInfo<TimelineRow>) {
 
 export const Timeline = memo(function Timeline({
   threadId,
-  rows,
-  olderCursor,
+  latest,
+  outboxItems,
+  events,
 }: TimelineProps) {
   const { t } = useTranslation("chat")
+  const user = useCurrentUser()
+  const { messages, hasNewer, unloadOlder, ...pages } = useMessageWindow(
+    threadId,
+    latest
+  )
+  const rows = useMemo(
+    () => buildTimeline({ messages, outboxItems, events, user, hasNewer }),
+    [messages, outboxItems, events, user, hasNewer]
+  )
   const { listRef, isFollowing, scrollToLatest, handleScroll, handleResize } =
-    useFollowLatest(rows)
-  const [loadOlderMessages, olderPage] = useLoadOlderMessagesMutation()
+    useFollowLatest(rows, hasNewer)
 
-  function loadOlderPage(): void {
-    if (olderCursor === null || olderPage.isLoading) return
-    void loadOlderMessages({ threadId, cursor: olderCursor })
-  }
+  const jumpToLatest = useCallback(() => {
+    unloadOlder()
+    scrollToLatest()
+  }, [unloadOlder, scrollToLatest])
 
-  const lastRow = rows.at(-1)
-  const lastUnsentId =
-    lastRow?.kind === "message" && lastRow.message.outboxItem?.clientId
+  const lastUnsentId = outboxItems.at(-1)?.clientId
   useEffect(() => {
-    if (lastUnsentId) scrollToLatest()
-  }, [lastUnsentId, scrollToLatest])
+    if (lastUnsentId) jumpToLatest()
+  }, [lastUnsentId, jumpToLatest])
 
+  const pageFooter = (
+    <PageFooter hasFailed={pages.hasFailed} onRetry={pages.retryLoad} />
+  )
   return (
     <View className="flex-1" onLayout={handleResize}>
       <FlashList
@@ -68,13 +83,12 @@ export const Timeline = memo(function Timeline({
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onStartReached={loadOlderPage}
+        onStartReached={pages.loadOlder}
         onStartReachedThreshold={1}
-        ListHeaderComponent={
-          olderCursor === null ? null : (
-            <PageFooter hasFailed={olderPage.isError} onRetry={loadOlderPage} />
-          )
-        }
+        onEndReached={pages.loadNewer}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={pages.hasOlder ? pageFooter : null}
+        ListFooterComponent={hasNewer ? pageFooter : null}
         onScroll={handleScroll}
         contentContainerStyle={{ paddingBottom: 10 }}
         tabIndex={0}
@@ -89,7 +103,7 @@ export const Timeline = memo(function Timeline({
           <IconButton
             icon={ArrowDown}
             label={t("jumpToLatest")}
-            onPress={scrollToLatest}
+            onPress={jumpToLatest}
           />
         </View>
       )}

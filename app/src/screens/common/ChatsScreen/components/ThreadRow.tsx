@@ -15,6 +15,7 @@ import { useAppNavigation } from "navigation/useAppNavigation"
 import { memo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { toChatMessage } from "screens/common/ChatScreen/buildTimeline"
 
 function SupportTile() {
   return (
@@ -29,7 +30,7 @@ export const ThreadRow = memo(function ThreadRow({
 }: {
   thread: Thread
 }) {
-  const { id: threadId, request, requestId, lastMessage } = thread
+  const { id: threadId, request, requestId } = thread
   const { t } = useTranslation(["chat", "common"])
   const navigation = useAppNavigation()
   const { formatAge } = useFormat()
@@ -37,11 +38,20 @@ export const ThreadRow = memo(function ThreadRow({
   const { describeMessage } = useMessageWording()
   const getOutboxStatus = useOutboxStatus()
   const nowMs = useNow()
-  const isStaff = useCurrentUser().role === "staff"
-  const [unsentItem] = useOutboxItems(
+  const user = useCurrentUser()
+  const isStaff = user.role === "staff"
+  const unsentItems = useOutboxItems(
     "message",
     (item) => item.threadId === threadId
   )
+  const [unsentItem] = unsentItems
+  const lastItem = unsentItems.at(-1)
+  const lastMessage = lastItem
+    ? {
+        ...toChatMessage(lastItem, user),
+        photoId: lastItem.photos[0]?.id ?? null,
+      }
+    : thread.lastMessage
 
   function getStatus(): Status | undefined {
     if (unsentItem) return getOutboxStatus(unsentItem)

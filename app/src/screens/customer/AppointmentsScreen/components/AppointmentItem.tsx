@@ -11,10 +11,15 @@ import { useAppointmentStatus } from "hooks/useAppointmentStatus"
 import { useFormat } from "hooks/useFormat"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { useAppNavigation } from "navigation/useAppNavigation"
+import { memo } from "react"
 import { View } from "react-native"
 
 /** A confirmed visit is a card with its actions, and any other is a row. Both open the request. */
-export function AppointmentItem({ appointment }: { appointment: Appointment }) {
+export const AppointmentItem = memo(function AppointmentItem({
+  appointment,
+}: {
+  appointment: Appointment
+}) {
   const navigation = useAppNavigation()
   const { formatDayTime } = useFormat()
   const status = useAppointmentStatus()(appointment)
@@ -49,4 +54,4 @@ export function AppointmentItem({ appointment }: { appointment: Appointment }) {
       </Card>
     </View>
   )
-}
+})

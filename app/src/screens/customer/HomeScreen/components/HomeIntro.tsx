@@ -6,6 +6,7 @@ import { ReminderNotice } from "components/ReminderNotice/ReminderNotice"
 import { Text } from "components/Text/Text"
 import { useCurrentUser } from "hooks/useCurrentUser"
 import { useAppNavigation } from "navigation/useAppNavigation"
+import { memo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { getFirstName } from "utils/names"
@@ -13,7 +14,7 @@ import { AreaTiles } from "./AreaTiles"
 import { EmergencyButton } from "./EmergencyButton"
 
 /** Everything above the request rows. */
-export function HomeIntro({
+export const HomeIntro = memo(function HomeIntro({
   hasUnsentEmergency,
 }: {
   hasUnsentEmergency: boolean
@@ -53,4 +54,4 @@ export function HomeIntro({
       </View>
     </>
   )
-}
+})

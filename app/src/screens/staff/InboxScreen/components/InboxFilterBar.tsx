@@ -12,7 +12,7 @@ import { useDebouncedValue } from "hooks/useDebouncedValue"
 import { useDisclosure } from "hooks/useDisclosure"
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
 import X from "lucide-react-native/icons/x"
-import { useEffect, useState } from "react"
+import { memo, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useCountRequestsQuery } from "services/api/requestApi"
@@ -28,7 +28,11 @@ const BROWSING_FILTERS: RequestFilter[] = [
 const SEARCH_FILTERS: RequestFilter[] = ["all", "open", "needs_us", "closed"]
 
 /** Holds the typed text itself, so that typing does not redraw the list. */
-export function InboxFilterBar({ filters }: { filters: InboxFilters }) {
+export const InboxFilterBar = memo(function InboxFilterBar({
+  filters,
+}: {
+  filters: InboxFilters
+}) {
   const { t } = useTranslation(["office", "common"])
   const { isSearching, setSearchQuery, status, setStatus, area, setArea } =
     filters
@@ -100,4 +104,4 @@ export function InboxFilterBar({ filters }: { filters: InboxFilters }) {
       />
     </View>
   )
-}
+})
