@@ -5,7 +5,7 @@ import reactNative from "eslint-plugin-react-native"
 import globals from "globals"
 import typescript from "typescript-eslint"
 
-const TEST_FILES = ["**/test/**", "e2e/**"]
+const TEST_FILES = ["**/test/**", "e2e/**", "bench/app/**"]
 
 const NATIVE_ONLY_LIBRARIES = [
   "@dr.pogodin/react-native-fs",
