@@ -55,7 +55,7 @@ test("a pending message survives a restart while offline", async ({
 
   await phone.setAppState("background")
   await phone.restartApp()
-  await openChat(page, GREETING)
+  await openChat(page, OFFLINE_TEXT)
   await expect(getExactText(page, GREETING)).toBeVisible()
   await expect(getExactText(page, PENDING_LABEL)).toBeVisible()
   await phone.setOnline(true)
