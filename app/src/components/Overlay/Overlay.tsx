@@ -55,6 +55,8 @@ export function Overlay({
     <OverlayWindow label={label} onRequestClose={onClose}>
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
         <View
+          // A flattened view would not receive VoiceOver's escape gesture.
+          collapsable={false}
           aria-hidden={!isOpen}
           tabIndex={-1}
           onAccessibilityEscape={onClose}
