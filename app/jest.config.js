@@ -22,12 +22,15 @@ function createProject(platform) {
     resolver: "react-native-reanimated/jest/resolver",
     testMatch: ["<rootDir>/test/native/**/*.test.{js,jsx}"],
     setupFiles: [
+      "<rootDir>/test/native/support/hermesGlobals.js",
       "react-native-gesture-handler/jestSetup",
       "@shopify/flash-list/jestSetup",
     ],
     setupFilesAfterEnv: ["<rootDir>/test/native/setup.js"],
     moduleNameMapper: {
       "\\.css$": "<rootDir>/test/native/fakes/stylesheet.js",
+      // The entry that Metro takes. In the CommonJS build, worklets capture all of React Native.
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
     },
     transform: { "\\.(jsx|mjs)$": "babel-jest" },
     transformIgnorePatterns: [
@@ -39,6 +42,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(createProject),
+  globalSetup: "<rootDir>/test/native/support/compileStyles.js",
   maxWorkers: 2,
   // A cold Babel cache makes the first render of a run slow.
   testTimeout: 240_000,

@@ -1,3 +1,4 @@
+import "react-native-get-random-values"
 import axios from "axios"
 import { phone, resetPhone } from "./fakes/phone"
 
@@ -12,6 +13,9 @@ jest.mock("react-native-calendar-events", () =>
 jest.mock("react-native-device-info", () => require("./fakes/deviceInfo"))
 jest.mock("react-native-geolocation-service", () =>
   require("./fakes/geolocation")
+)
+jest.mock("react-native-get-random-values", () =>
+  require("./fakes/randomValues")
 )
 jest.mock("react-native-image-crop-picker", () =>
   require("./fakes/imagePicker")
@@ -29,9 +33,6 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default
 )
-
-// Node's FormData would turn a {uri, name, type} part into "[object Object]".
-global.FormData = require("react-native/Libraries/Network/FormData").default
 
 axios.defaults.adapter = (request) => phone.serveRequest(request)
 

@@ -1,0 +1,3 @@
+import { randomFillSync } from "node:crypto"
+
+globalThis.crypto = { getRandomValues: (bytes) => randomFillSync(bytes) }
