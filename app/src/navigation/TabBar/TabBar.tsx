@@ -10,7 +10,7 @@ import Inbox from "lucide-react-native/icons/inbox"
 import MessageCircle from "lucide-react-native/icons/message-circle"
 import UserRound from "lucide-react-native/icons/user-round"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { Platform, View } from "react-native"
 import { SHADOWS } from "theme/shadows"
 import { MAX_CHROME_FONT_SCALE } from "theme/typography"
 import type { TabParamList } from "../types"
@@ -24,6 +24,9 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Chats: MessageCircle,
   Profile: UserRound,
 }
+
+/** iOS has no trait for `tab`, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab"
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
@@ -53,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             aria-label={
               count > 0 ? t("tabWithCount", { label, total: count }) : label
