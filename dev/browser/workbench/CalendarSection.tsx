@@ -1,13 +1,16 @@
+import { DEMO_FIRM } from "../../demo/firm"
 import { DEFAULT_CALENDARS, type StoredEvent } from "../device/calendars"
-import type { Device } from "../device/device"
 import { useObservable } from "../device/observable"
+import type { WorkbenchPhone } from "./workbenchPhone"
 
+// In the firm's zone, so that an event reads the same as its visit in the app.
 const eventTimeFormat = new Intl.DateTimeFormat("en-GB", {
   weekday: "short",
   day: "numeric",
   month: "short",
   hour: "2-digit",
   minute: "2-digit",
+  timeZone: DEMO_FIRM.timeZone,
   timeZoneName: "short",
 })
 
@@ -15,11 +18,17 @@ function formatEventTime({ start, end }: StoredEvent) {
   return eventTimeFormat.formatRange(new Date(start), new Date(end))
 }
 
-export function CalendarSection({ device }: { device: Device }) {
+export function CalendarSection({ phone }: { phone: WorkbenchPhone }) {
+  const { device } = phone
   const calendars = useObservable(device.calendars)
   const events = useObservable(device.events).toSorted((first, second) =>
     first.start.localeCompare(second.start)
   )
+
+  function editCalendar(applyEdit: () => void) {
+    applyEdit()
+    phone.reopenApp()
+  }
 
   return (
     <section aria-label="Calendar">
@@ -46,7 +55,7 @@ export function CalendarSection({ device }: { device: Device }) {
               </small>
               <button
                 className="link"
-                onClick={() => device.removeEvent(event.id)}
+                onClick={() => editCalendar(() => device.removeEvent(event.id))}
               >
                 Delete event
               </button>
@@ -61,7 +70,7 @@ export function CalendarSection({ device }: { device: Device }) {
             {isWritable ? title : `${title} (read-only)`}
             <button
               aria-label={`Remove the ${title} calendar`}
-              onClick={() => device.removeCalendar(id)}
+              onClick={() => editCalendar(() => device.removeCalendar(id))}
             >
               ×
             </button>
@@ -70,7 +79,9 @@ export function CalendarSection({ device }: { device: Device }) {
         {calendars.length < DEFAULT_CALENDARS.length && (
           <button
             className="link"
-            onClick={() => device.calendars.set(DEFAULT_CALENDARS)}
+            onClick={() =>
+              editCalendar(() => device.calendars.set(DEFAULT_CALENDARS))
+            }
           >
             Restore calendars
           </button>

@@ -28,7 +28,7 @@ export function Panel({ phones }: { phones: WorkbenchPhone[] }) {
       <Segments label="Show" options={tabs} value={tab} onChange={setTab} />
       {phone ? (
         <div key={phone.role}>
-          <CalendarSection device={phone.device} />
+          <CalendarSection phone={phone} />
           <NotificationSection device={phone.device} />
           <PhoneSettings phone={phone} />
         </div>

@@ -35,7 +35,7 @@ export function createWorkbenchPhone(role: Role, label: string) {
     isRunning,
     eraseData: () => reinstallApp(null),
     restartApp: () => frameRef.current?.contentWindow?.location.reload(),
-    /** Leaves the app and returns to it, as a change in the phone's settings requires. */
+    /** Leaves the app and returns to it, as a change in the phone's settings or calendar requires. */
     reopenApp() {
       const simulator = frameRef.current?.contentWindow?.simulator
       simulator?.setAppState("background")
