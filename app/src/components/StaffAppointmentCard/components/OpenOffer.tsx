@@ -14,7 +14,7 @@ export function OpenOffer({ slots }: { slots: Slot[] }) {
   const nowMs = useNow()
 
   function getUnavailableLabel({ start, taken }: Slot): string | null {
-    if (Date.parse(start) < nowMs) return t("card.slotPassed")
+    if (Date.parse(start) <= nowMs) return t("card.slotPassed")
     return taken ? t("card.slotTaken") : null
   }
 
