@@ -144,6 +144,7 @@ export const agenda = {
     update: "Running late",
     title: "On my way",
     message: "How long until you arrive? We'll let the customer know.",
+    early: "This visit isn't until {{time}}.",
     submit: "Arriving in {{duration}}",
   },
   noAccess: {

@@ -152,6 +152,7 @@ export const agenda: Translation<"agenda"> = {
     update: "Sono in ritardo",
     title: "Sto arrivando",
     message: "Tra quanto arrivi? Avvisiamo noi il cliente.",
+    early: "Questa visita è prevista per {{time}}.",
     submit: "Arrivo tra {{duration}}",
   },
   noAccess: {

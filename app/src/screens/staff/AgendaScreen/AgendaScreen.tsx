@@ -46,8 +46,10 @@ export function AgendaScreen() {
     getWeekAgendaArgs(addDays(date, 7))
   )
 
+  const hasColleagues = team?.length !== 1
   const isDispatcher =
-    user.isOwner || team?.find(({ id }) => id === user.id)?.trades.length === 0
+    (user.isOwner && hasColleagues) ||
+    team?.find(({ id }) => id === user.id)?.trades.length === 0
   const view = chosenView ?? (isDispatcher ? "team" : "mine")
   const entries = (agenda?.appointments ?? [])
     .filter(({ technicianId }) => view === "team" || technicianId === user.id)

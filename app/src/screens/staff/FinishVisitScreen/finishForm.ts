@@ -1,4 +1,9 @@
-import { visitOutcomeSchema, workReportInputSchema } from "@fusewell/contract"
+import {
+  visitOutcomeSchema,
+  workReportInputSchema,
+  type RequestDetail,
+  type VisitOutcome,
+} from "@fusewell/contract"
 import { localPhotoSchema } from "services/photos/localPhoto"
 import * as z from "zod"
 
@@ -10,3 +15,13 @@ export const finishDraftSchema = finishFormSchema.extend({
   workDone: z.string().optional(),
   parts: z.string().optional(),
 })
+
+/** A visit on a quote request with nothing agreed is a survey, which `done` would close for good. */
+export function getDefaultOutcome({
+  type,
+  quotes,
+}: Pick<RequestDetail, "type" | "quotes">): VisitOutcome {
+  const isSurvey =
+    type === "quote" && quotes.every(({ status }) => status !== "accepted")
+  return isSurvey ? "quote_to_follow" : "done"
+}

@@ -1,4 +1,3 @@
-import type { Appointment } from "@fusewell/contract"
 import { useDraft } from "hooks/useDraft"
 import { useOutboxItems } from "hooks/useOutbox"
 import { useSendVisitUpdate } from "hooks/useSendVisitUpdate"
@@ -7,20 +6,26 @@ import { useAppNavigation } from "navigation/useAppNavigation"
 import { useEffect, useRef } from "react"
 import type { OutboxItemOf } from "services/outbox/outboxItem"
 import type * as z from "zod"
-import { finishDraftSchema, finishFormSchema } from "./finishForm"
+import type { VisitDetail } from "hooks/useVisitQuery"
+import {
+  finishDraftSchema,
+  finishFormSchema,
+  getDefaultOutcome,
+} from "./finishForm"
 
 type FormValues = z.input<typeof finishFormSchema>
 
-const EMPTY_VALUES: FormValues = {
-  outcome: "done",
+const EMPTY_REPORT: Omit<FormValues, "outcome"> = {
   workDone: "",
   parts: "",
   photos: [],
   signature: null,
 }
 
-function getQueuedValues(item: OutboxItemOf<"visit"> | undefined): FormValues {
-  if (item?.update.action !== "finish") return EMPTY_VALUES
+function getQueuedValues(
+  item: OutboxItemOf<"visit"> | undefined
+): FormValues | undefined {
+  if (item?.update.action !== "finish") return undefined
   return {
     ...item.update.report,
     outcome: item.update.outcome,
@@ -29,7 +34,7 @@ function getQueuedValues(item: OutboxItemOf<"visit"> | undefined): FormValues {
 }
 
 /** The form starts from its draft, or from a report that the server refused, which sending replaces. */
-export function useFinishForm(appointment: Appointment) {
+export function useFinishForm({ request, appointment }: VisitDetail) {
   const navigation = useAppNavigation()
   const sendVisitUpdate = useSendVisitUpdate(appointment)
   const isSentRef = useRef(false)
@@ -43,8 +48,9 @@ export function useFinishForm(appointment: Appointment) {
     finishDraftSchema,
     appointment.request.customerId
   )
+  const emptyValues = { ...EMPTY_REPORT, outcome: getDefaultOutcome(request) }
   const form = useZodForm(finishFormSchema, {
-    defaultValues: initialDraft ?? getQueuedValues(queuedItem),
+    defaultValues: initialDraft ?? getQueuedValues(queuedItem) ?? emptyValues,
   })
   const { subscribe } = form
 

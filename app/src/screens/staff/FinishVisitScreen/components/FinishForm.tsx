@@ -31,7 +31,7 @@ interface FinishFormProps extends VisitDetail {
 
 export function FinishForm({ header, request, appointment }: FinishFormProps) {
   const { t } = useTranslation("agenda")
-  const { control, finishVisit } = useFinishForm(appointment)
+  const { control, finishVisit } = useFinishForm({ request, appointment })
   const { field: outcome } = useController({ control, name: "outcome" })
   const { field: photos } = useController({ control, name: "photos" })
   const { field: signature } = useController({ control, name: "signature" })

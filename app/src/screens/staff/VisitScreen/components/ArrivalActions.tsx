@@ -31,6 +31,7 @@ export function ArrivalActions({ appointment }: { appointment: Appointment }) {
 
   const isOnWay = appointment.stage === "on_way"
   const isEarly = appointment.start > addMinutes(now, MAX_EARLY_START_MIN)
+  const time = formatDayTime(appointment.start, { isInline: true })
   const startAction = {
     label: t("visit.start"),
     onPress: isEarly ? earlyStartDialog.open : startVisit,
@@ -61,6 +62,7 @@ export function ArrivalActions({ appointment }: { appointment: Appointment }) {
       <OnWaySheet
         isOpen={onWaySheet.isOpen}
         onClose={onWaySheet.close}
+        warning={isEarly ? t("onWay.early", { time }) : undefined}
         onConfirm={(etaMin) => sendVisitUpdate({ action: "on_way", etaMin })}
       />
       <ReasonSheet
@@ -78,9 +80,7 @@ export function ArrivalActions({ appointment }: { appointment: Appointment }) {
         isOpen={earlyStartDialog.isOpen}
         onClose={earlyStartDialog.close}
         title={t("visit.startEarlyTitle")}
-        message={t("visit.startEarlyMessage", {
-          time: formatDayTime(appointment.start, { isInline: true }),
-        })}
+        message={t("visit.startEarlyMessage", { time })}
         confirmLabel={t("visit.start")}
         onConfirm={startVisit}
       />

@@ -6,15 +6,22 @@ import { Text } from "components/Text/Text"
 import { useFormat } from "hooks/useFormat"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { Banner } from "components/Banner/Banner"
 
 const ETA_OPTIONS_MIN = [5, 10, 15, 20, 30, 45, 60, 90]
 const DEFAULT_ETA_MIN = 15
 
 interface OnWaySheetProps extends OverlayControlProps {
+  warning?: string
   onConfirm: (etaMin: number) => void
 }
 
-export function OnWaySheet({ isOpen, onClose, onConfirm }: OnWaySheetProps) {
+export function OnWaySheet({
+  isOpen,
+  onClose,
+  warning,
+  onConfirm,
+}: OnWaySheetProps) {
   const { t } = useTranslation("agenda")
   const { formatDuration } = useFormat()
   const [etaMin, setEtaMin] = useState(DEFAULT_ETA_MIN)
@@ -36,6 +43,7 @@ export function OnWaySheet({ isOpen, onClose, onConfirm }: OnWaySheetProps) {
         />
       }
     >
+      {warning ? <Banner tone="waiting" message={warning} /> : null}
       <Text tone="secondary">{question}</Text>
       <ChipGroup
         label={question}

@@ -15,6 +15,9 @@ import type { VisitProgress } from "hooks/useVisitProgress"
 import Truck from "lucide-react-native/icons/truck"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { EarlierVisit } from "components/EarlierVisit/EarlierVisit"
+import { QuoteList } from "components/QuoteList/QuoteList"
+import { SectionLabel } from "components/SectionLabel/SectionLabel"
 import { useGetOfficeDetailQuery } from "services/api/officeApi"
 import { getFirstName } from "utils/names"
 import { UnsentUpdates } from "./UnsentUpdates"
@@ -33,6 +36,9 @@ export function VisitDetails({ request, progress }: VisitDetailsProps) {
   })
   const { appointment, status, statusKey } = progress
   const { estimatedArrival, technicianName } = appointment
+  const reportedVisits = request.appointments.filter(
+    ({ start, report }) => report !== null && start < appointment.start
+  )
 
   return (
     <>
@@ -69,6 +75,15 @@ export function VisitDetails({ request, progress }: VisitDetailsProps) {
         </Card>
         <CustomerCard request={request} />
         <ProblemCard request={request} />
+        <QuoteList request={request} />
+        {reportedVisits.length > 0 && (
+          <Card className="gap-3">
+            <SectionLabel label={t("card.earlierVisits")} />
+            {reportedVisits.map((visit) => (
+              <EarlierVisit key={visit.id} appointment={visit} />
+            ))}
+          </Card>
+        )}
         {office && <PrivateNotes request={request} notes={office.notes} />}
       </View>
     </>
