@@ -91,7 +91,11 @@ export function createRequestWording({
     const status = describeStep(request, step)
     if (getActingRole(step) !== "staff") return status
     if (request.area === "emergency_electrical") {
-      const text = request.isSeen ? status.text : t("staffStep.unseen")
+      const stepText =
+        request.status === "submitted"
+          ? t("staffStep.send_technician")
+          : status.text
+      const text = request.isSeen ? stepText : t("staffStep.unseen")
       return { tone: "accent", text: t("staffStep.emergency", { step: text }) }
     }
     return request.isUrgent

@@ -35,6 +35,15 @@ export function isAppointmentFirst(request: RequestDetail): boolean {
   )
 }
 
+/** An emergency cannot wait for an offer to be answered, and a caller without the app cannot answer one. */
+export function needsDirectBooking(request: RequestDetail): boolean {
+  return (
+    request.nextStep === "offer_slots" &&
+    findConfirmedVisit(request) === undefined &&
+    (request.area === "emergency_electrical" || !request.customer.hasSignedIn)
+  )
+}
+
 /** Lists the slots of the open offer that are free and have not begun, soonest first. */
 export function listBookableSlots(
   request: RequestDetail,

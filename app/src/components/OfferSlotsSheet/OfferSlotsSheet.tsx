@@ -11,6 +11,7 @@ import { useDisclosure } from "hooks/useDisclosure"
 import { useFormat } from "hooks/useFormat"
 import { useToast } from "hooks/useToast"
 import { useTranslation } from "react-i18next"
+import { TimeChangeReason } from "components/TimeChangeReason/TimeChangeReason"
 import { useOfferSlotsMutation } from "services/api/schedulingApi"
 import { canOfferSlots } from "utils/scheduling"
 import { useOfferChoices } from "./useOfferChoices"
@@ -64,6 +65,7 @@ export function OfferSlotsSheet({
           />
         }
       >
+        <TimeChangeReason request={request} />
         <SuggestionList
           role="checkbox"
           label={t("suggestions.chosenCount", {

@@ -17,17 +17,15 @@ import { useAppNavigation } from "navigation/useAppNavigation"
 import { useTranslation } from "react-i18next"
 import { findConfirmedVisit, isWaitingForQuote } from "utils/scheduling"
 import { OpenOffer } from "./components/OpenOffer"
-import { PlanningButtons } from "./components/PlanningButtons"
-
-interface StaffAppointmentCardProps {
-  request: RequestDetail
-  onOfferSlots: () => void
-}
+import {
+  PlanningButtons,
+  type PlanningProps,
+} from "./components/PlanningButtons"
 
 export function StaffAppointmentCard({
   request,
-  onOfferSlots,
-}: StaffAppointmentCardProps) {
+  ...planningActions
+}: PlanningProps) {
   const { t } = useTranslation("agenda")
   const navigation = useAppNavigation()
   const getVisitProgress = useVisitProgress()
@@ -71,7 +69,7 @@ export function StaffAppointmentCard({
         <VisitChanges request={request} appointment={confirmedVisit} />
       )}
       {request.hasOpenOffer && <OpenOffer slots={request.slots} />}
-      <PlanningButtons request={request} onOfferSlots={onOfferSlots} />
+      <PlanningButtons request={request} {...planningActions} />
       {isOpen && earlierVisits.length > 0 && (
         <SectionLabel label={t("card.earlierVisits")} className="pt-1" />
       )}

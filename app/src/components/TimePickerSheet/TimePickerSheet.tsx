@@ -40,7 +40,9 @@ export function TimePickerSheet({
   const { now } = useFirmClock()
   const [pickedTime, setPickedTime] = useState(initialChoice?.start ?? now)
   const [durationMin, setDurationMin] = useState(initialDurationMin)
-  const [technicianId, setTechnicianId] = useState(initialChoice?.technicianId)
+  const [chosenTechnicianId, setTechnicianId] = useState(
+    initialChoice?.technicianId
+  )
 
   const earliestTime = getNextQuarterHour(now)
   const futureTime = pickedTime < earliestTime ? earliestTime : pickedTime
@@ -52,6 +54,9 @@ export function TimePickerSheet({
     area: request.area,
   }
   const { query, days } = useTechnicianDays(getWallDate(time), isOpen)
+  const onlyTechnicianId =
+    days?.length === 1 ? days[0]?.technicianId : undefined
+  const technicianId = chosenTechnicianId ?? onlyTechnicianId
 
   return (
     <Sheet

@@ -1,4 +1,4 @@
-import type { RequestSummary } from "@fusewell/contract"
+import type { RequestDetail } from "@fusewell/contract"
 import { Button } from "components/Button/Button"
 import type { OverlayControlProps } from "components/Overlay/Overlay"
 import { Sheet } from "components/Sheet/Sheet"
@@ -20,11 +20,12 @@ import { useToast } from "hooks/useToast"
 import Zap from "lucide-react-native/icons/zap"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { TimeChangeReason } from "components/TimeChangeReason/TimeChangeReason"
 
 interface VisitTimeSheetProps extends OverlayControlProps {
   purpose: "book" | "reschedule"
   subtitle: string
-  request: RequestSummary
+  request: RequestDetail
   initialDurationMin?: number
   /** A rejection is shown, and success calls `onClose`. */
   onConfirm: (slot: SlotInput) => Promise<unknown>
@@ -98,8 +99,11 @@ export function VisitTimeSheet({
           />
         }
       >
+        <TimeChangeReason request={request} />
         <Button
-          variant="outlined"
+          variant={
+            request.area === "emergency_electrical" ? "primary" : "outlined"
+          }
           icon={Zap}
           label={t("suggestions.rightNow")}
           onPress={() => openPicker({ isRightNow: true })}

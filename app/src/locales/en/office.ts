@@ -34,6 +34,7 @@ export const office = {
   },
   request: {
     offerSlots: "Offer slots",
+    sendTechnician: "Send a technician",
     openChat: "Open chat",
     openVisit: "Open visit",
     raiseUrgency: "Mark as urgent",

@@ -26,6 +26,7 @@ export const requests = {
     send_quote: "send a quote",
     renew_quote: "quote expired",
     offer_slots: "offer slots",
+    send_technician: "send a technician",
     offer_after_quote: "accepted, offer slots",
     offer_other_time: "wants another time",
     offer_return_visit: "needs another visit",
@@ -37,6 +38,13 @@ export const requests = {
     await_visit: "{{time}}",
     await_arrival: "on the way",
     await_finish: "on site",
+  },
+  closure: {
+    notCarriedOut: "Completed · work not carried out",
+    by: {
+      customer: "Why the customer cancelled",
+      staff: "Why we closed this request",
+    },
   },
   progress: "Step {{step}} of {{stepCount}}",
   unread_one: "1 unread message",

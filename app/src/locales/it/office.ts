@@ -36,6 +36,7 @@ export const office: Translation<"office"> = {
   },
   request: {
     offerSlots: "Proponi orari",
+    sendTechnician: "Invia un tecnico",
     openChat: "Apri la chat",
     openVisit: "Apri la visita",
     raiseUrgency: "Segna come urgente",

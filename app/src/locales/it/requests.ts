@@ -28,6 +28,7 @@ export const requests: Translation<"requests"> = {
     send_quote: "invia un preventivo",
     renew_quote: "validità scaduta",
     offer_slots: "proponi orari",
+    send_technician: "invia un tecnico",
     offer_after_quote: "accettato, proponi orari",
     offer_other_time: "chiede un altro orario",
     offer_return_visit: "serve un'altra visita",
@@ -39,6 +40,13 @@ export const requests: Translation<"requests"> = {
     await_visit: "{{time}}",
     await_arrival: "in arrivo",
     await_finish: "sul posto",
+  },
+  closure: {
+    notCarriedOut: "Completata · lavoro non eseguito",
+    by: {
+      customer: "Perché il cliente ha annullato",
+      staff: "Perché abbiamo chiuso la richiesta",
+    },
   },
   progress: "Fase {{step}} di {{stepCount}}",
   unread_one: "1 messaggio non letto",

@@ -1,71 +1,54 @@
 import type { RequestDetail } from "@fusewell/contract"
 import { Button } from "components/Button/Button"
-import { VisitTimeSheet } from "components/VisitTimeSheet/VisitTimeSheet"
-import { useClientId } from "hooks/useClientId"
-import { useDisclosure } from "hooks/useDisclosure"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { useBookDirectlyMutation } from "services/api/schedulingApi"
-import { canOfferSlots, findConfirmedVisit } from "utils/scheduling"
+import {
+  canOfferSlots,
+  findConfirmedVisit,
+  needsDirectBooking,
+} from "utils/scheduling"
 
-interface PlanningButtonsProps {
+export interface PlanningProps {
   request: RequestDetail
   onOfferSlots: () => void
+  onBookVisit: () => void
 }
 
+/** Leaves out the action that the screen's footer shows as the next step. */
 export function PlanningButtons({
   request,
   onOfferSlots,
-}: PlanningButtonsProps) {
+  onBookVisit,
+}: PlanningProps) {
   const { t } = useTranslation("agenda")
-  const bookingSheet = useDisclosure()
-  const withClientId = useClientId()
-  const [bookDirectly] = useBookDirectlyMutation()
-
   const hasVisit = findConfirmedVisit(request) !== undefined
-  // While offering is the next step, the screen's footer has that button.
-  const hasOfferButton =
-    canOfferSlots(request) && request.nextStep !== "offer_slots"
-  const hasBookButton = canOfferSlots(request) && !hasVisit
+  const isBookingNext = needsDirectBooking(request)
+  const hasOfferButton = isBookingNext || request.nextStep !== "offer_slots"
+  const hasBookButton = !isBookingNext && !hasVisit
+  if (!canOfferSlots(request) || !(hasOfferButton || hasBookButton)) return null
 
   return (
-    <>
-      {(hasOfferButton || hasBookButton) && (
-        <View className="flex-row flex-wrap gap-2">
-          {hasOfferButton && (
-            <Button
-              variant="outlined"
-              size="compact"
-              className="grow"
-              label={t(
-                request.hasOpenOffer || hasVisit ? "offer.again" : "offer.title"
-              )}
-              onPress={onOfferSlots}
-            />
+    <View className="flex-row flex-wrap gap-2">
+      {hasOfferButton && (
+        <Button
+          variant="outlined"
+          size="compact"
+          className="grow"
+          label={t(
+            request.hasOpenOffer || hasVisit ? "offer.again" : "offer.title"
           )}
-          {hasBookButton && (
-            <Button
-              variant="outlined"
-              size="compact"
-              className="grow"
-              label={t("book.title")}
-              onPress={bookingSheet.open}
-            />
-          )}
-        </View>
+          onPress={onOfferSlots}
+        />
       )}
-      <VisitTimeSheet
-        purpose="book"
-        isOpen={bookingSheet.isOpen}
-        onClose={bookingSheet.close}
-        subtitle={t("book.subtitle")}
-        request={request}
-        onConfirm={(slot) =>
-          withClientId(slot, (body) =>
-            bookDirectly({ params: { id: request.id }, body }).unwrap()
-          )
-        }
-      />
-    </>
+      {hasBookButton && (
+        <Button
+          variant="outlined"
+          size="compact"
+          className="grow"
+          label={t("book.title")}
+          onPress={onBookVisit}
+        />
+      )}
+    </View>
   )
 }

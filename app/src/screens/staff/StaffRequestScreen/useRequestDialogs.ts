@@ -5,6 +5,7 @@ import { useState } from "react"
 export type DialogName =
   | "menu"
   | "offerSlots"
+  | "bookVisit"
   | "start"
   | "complete"
   | "notCarriedOut"

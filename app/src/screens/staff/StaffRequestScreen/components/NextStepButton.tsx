@@ -1,9 +1,10 @@
+import { getActingRole } from "@fusewell/contract"
 import { Button } from "components/Button/Button"
 import CalendarDays from "lucide-react-native/icons/calendar-days"
 import MessageCircle from "lucide-react-native/icons/message-circle"
 import { useAppNavigation } from "navigation/useAppNavigation"
 import { useTranslation } from "react-i18next"
-import { findConfirmedVisit } from "utils/scheduling"
+import { findConfirmedVisit, needsDirectBooking } from "utils/scheduling"
 import { useQuoteAction } from "../useQuoteAction"
 import type { RequestActionProps } from "../useRequestDialogs"
 
@@ -12,11 +13,22 @@ export function NextStepButton({
   request,
   dialogs: { openDialog },
 }: RequestActionProps) {
-  const { t } = useTranslation("office")
+  const { t } = useTranslation(["office", "agenda"])
   const navigation = useAppNavigation()
   const quoteAction = useQuoteAction(request)
   const { id: requestId, threadId } = request
   const visit = findConfirmedVisit(request)
+
+  if (needsDirectBooking(request)) {
+    const isEmergency = request.area === "emergency_electrical"
+    return (
+      <Button
+        size="footer"
+        label={t(isEmergency ? "request.sendTechnician" : "agenda:book.title")}
+        onPress={() => openDialog("bookVisit")}
+      />
+    )
+  }
 
   switch (request.nextStep) {
     case "send_quote":
@@ -42,7 +54,9 @@ export function NextStepButton({
       return (
         <Button
           size="footer"
-          variant="outlined"
+          variant={
+            getActingRole(request.nextStep) === "staff" ? "primary" : "outlined"
+          }
           icon={visit ? CalendarDays : MessageCircle}
           label={t(visit ? "request.openVisit" : "request.openChat")}
           onPress={() =>

@@ -31,6 +31,7 @@ export function RequestCards({
       key="appointment"
       request={request}
       onOfferSlots={() => dialogs.openDialog("offerSlots")}
+      onBookVisit={() => dialogs.openDialog("bookVisit")}
     />
   )
 

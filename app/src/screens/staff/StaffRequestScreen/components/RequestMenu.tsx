@@ -35,7 +35,7 @@ export function RequestMenu({ request, dialogs }: RequestActionProps) {
   const canComplete = canSetStatus("staff", status, "completed")
 
   function createDialogAction(
-    name: Exclude<DialogName, "menu" | "offerSlots">,
+    name: Exclude<DialogName, "menu" | "offerSlots" | "bookVisit">,
     icon: LucideIcon
   ): SheetAction {
     return {

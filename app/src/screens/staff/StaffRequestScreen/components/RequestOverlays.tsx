@@ -4,7 +4,9 @@ import { OfferSlotsSheet } from "components/OfferSlotsSheet/OfferSlotsSheet"
 import { ReasonSheet } from "components/ReasonSheet/ReasonSheet"
 import { useClientId } from "hooks/useClientId"
 import { useTranslation } from "react-i18next"
+import { VisitTimeSheet } from "components/VisitTimeSheet/VisitTimeSheet"
 import { useSetRequestStatusMutation } from "services/api/requestApi"
+import { useBookDirectlyMutation } from "services/api/schedulingApi"
 import type { RequestActionProps } from "../useRequestDialogs"
 import { CorrectPhoneSheet } from "./CorrectPhoneSheet"
 import { EraseCustomerSheet } from "./EraseCustomerSheet"
@@ -13,9 +15,10 @@ export function RequestOverlays({
   request,
   dialogs: { getDialogProps },
 }: RequestActionProps) {
-  const { t } = useTranslation("office")
+  const { t } = useTranslation(["office", "agenda"])
   const withClientId = useClientId()
   const [setRequestStatus] = useSetRequestStatusMutation()
+  const [bookDirectly] = useBookDirectlyMutation()
 
   function changeStatus(fields: RouteInput<"setRequestStatus">["body"]) {
     return withClientId(fields, (body) =>
@@ -37,6 +40,17 @@ export function RequestOverlays({
   return (
     <>
       <OfferSlotsSheet request={request} {...getDialogProps("offerSlots")} />
+      <VisitTimeSheet
+        {...getDialogProps("bookVisit")}
+        purpose="book"
+        subtitle={t("agenda:book.subtitle")}
+        request={request}
+        onConfirm={(slot) =>
+          withClientId(slot, (body) =>
+            bookDirectly({ params: { id: request.id }, body }).unwrap()
+          )
+        }
+      />
       <ConfirmDialog
         {...getStatusDialogProps("start")}
         onConfirm={() => changeStatus({ status: "in_progress" })}
