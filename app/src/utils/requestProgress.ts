@@ -1,4 +1,4 @@
-import type { RequestStatus } from "@fusewell/contract"
+import type { RequestEvent, RequestStatus } from "@fusewell/contract"
 
 export const PROGRESS_STATUSES: readonly RequestStatus[] = [
   "submitted",
@@ -11,4 +11,14 @@ export const PROGRESS_STATUSES: readonly RequestStatus[] = [
 /** Returns 0 for a cancelled or declined request. */
 export function countReachedSteps(status: RequestStatus): number {
   return PROGRESS_STATUSES.indexOf(status) + 1
+}
+
+/** Finds the event that closed a request before its work was done. */
+export function findEarlyClosure(
+  history: RequestEvent[]
+): RequestEvent | undefined {
+  return history.find(
+    ({ kind }) =>
+      kind === "request_cancelled" || kind === "request_not_carried_out"
+  )
 }

@@ -80,7 +80,11 @@ export const common = {
     message: "What you entered here hasn't been saved.",
     keepEditing: "Keep editing",
   },
-  errorState: { offline: "No connection", failed: "We couldn't load this" },
+  errorState: {
+    offline: "No connection",
+    failed: "We couldn't load this",
+    gone: "No longer here",
+  },
   cannotCall: "This device can't make calls",
   cannotOpenMaps: "This device has no maps app",
   address: {

@@ -85,6 +85,7 @@ export const common: Translation<"common"> = {
   errorState: {
     offline: "Nessuna connessione",
     failed: "Caricamento non riuscito",
+    gone: "Non è più disponibile",
   },
   cannotCall: "Questo dispositivo non può telefonare",
   cannotOpenMaps: "Questo dispositivo non ha un'app di mappe",
