@@ -1,10 +1,3 @@
-import { mkdir, writeFile } from "node:fs/promises"
-import path from "node:path"
-import AxeBuilder from "@axe-core/playwright"
-
-const SCREENSHOT_DIRECTORY = path.join(import.meta.dirname, "../out")
-const MAX_CAPTURE_COUNT = 15
-
 /** One simulated phone: `page` is the app, and the methods work the device around it. */
 export class Phone {
   constructor(page) {
@@ -135,36 +128,5 @@ export class Phone {
   /** Resolves with each `{ app, target }` opened so far. `app` is "Phone", "Maps" or "Browser". */
   readAppLaunches() {
     return this.page.evaluate(() => window.simulator.systemUi.appLaunches)
-  }
-
-  /** Resolves with axe's serious and critical findings on the current screen. */
-  async findAccessibilityViolations() {
-    await this.waitForStillScreen()
-    const { violations } = await new AxeBuilder({ page: this.page })
-      .exclude(".system-ui")
-      .analyze()
-    return violations
-      .filter(({ impact }) => impact === "serious" || impact === "critical")
-      .map(({ id, nodes }) => ({ id, elements: nodes.map(({ html }) => html) }))
-  }
-
-  /** Resolves with a PNG of the screen once two captures in a row are equal. */
-  async waitForStillScreen() {
-    await this.page.evaluate(() => document.fonts.ready.then(() => {}))
-    let image = await this.page.screenshot({ animations: "disabled" })
-    // A spinner never settles, so the number of captures is bounded.
-    for (let attempt = 0; attempt < MAX_CAPTURE_COUNT; attempt++) {
-      const previousImage = image
-      image = await this.page.screenshot({ animations: "disabled" })
-      if (image.equals(previousImage)) break
-    }
-    return image
-  }
-
-  /** Writes `e2e/out/<name>.png`. */
-  async saveScreenshot(name) {
-    const file = path.join(SCREENSHOT_DIRECTORY, `${name}.png`)
-    await mkdir(path.dirname(file), { recursive: true })
-    await writeFile(file, await this.waitForStillScreen())
   }
 }

@@ -7,7 +7,7 @@ export async function showInbox({ labels, openApp }) {
   await app.revealText("Burning smell")
   await app.captureState("inbox")
   await app.captureOverlay("inbox-areas", office.inbox.filterByArea)
-  await searchInbox(app, labels, "Verdi")
+  await searchInbox(app, labels, "Zoppi")
   await app.revealText(office.inbox.noMatch)
   await app.captureState("inbox-no-match")
 
