@@ -71,6 +71,8 @@ export function createFormatter(
       style: "currency",
       currency,
       minimumFractionDigits: 2,
+      // Italian otherwise groups 12.557,60 but not 2310,00 in the same column.
+      useGrouping: true,
     })
     return moneyFormats[currency].format(cents / 100)
   }

@@ -6,6 +6,7 @@ export function createFormats(language: Language, currency: string) {
   const locale = LOCALE_TAGS[language]
   const moneyFormat = new Intl.NumberFormat(locale, {
     style: "currency",
+    useGrouping: true,
     currency,
     minimumFractionDigits: 2,
     useGrouping: true,
