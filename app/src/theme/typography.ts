@@ -21,5 +21,8 @@ export const TYPE_SCALE = {
 /** The largest system font scale that text follows. */
 export const MAX_FONT_SCALE = 2
 
+/** Large type grows less, as it does in the system's own text styles. */
+export const MAX_HEADING_FONT_SCALE = 1.6
+
 /** The limit for text in fixed-size chrome: headers, tabs, badges and date tiles. */
 export const MAX_CHROME_FONT_SCALE = 1.3

@@ -1,5 +1,11 @@
 import type { ForwardRefRenderFunction } from "react"
-import { Dimensions, Text, type TextProps, type TextStyle } from "react-native"
+import {
+  Dimensions,
+  Text,
+  TextInput,
+  type TextProps,
+  type TextStyle,
+} from "react-native"
 
 interface ForwardRefText {
   render: ForwardRefRenderFunction<Text, TextProps>
@@ -16,8 +22,7 @@ function reportFontScale(fontScale: number) {
   })
 }
 
-function applyTextLimits(fontScale: number) {
-  const component = Text as unknown as ForwardRefText
+function applyTextLimits(component: ForwardRefText, fontScale: number) {
   const renderText = component.render
 
   component.render = (props, ref) => {
@@ -42,5 +47,7 @@ export function applyFontScale(fontScale: number) {
     formatPercent(fontScale)
   )
   reportFontScale(fontScale)
-  applyTextLimits(fontScale)
+  for (const component of [Text, TextInput]) {
+    applyTextLimits(component as unknown as ForwardRefText, fontScale)
+  }
 }

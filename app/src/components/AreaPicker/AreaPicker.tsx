@@ -7,6 +7,7 @@ import { Touchable } from "components/Touchable/Touchable"
 import { useDisclosure } from "hooks/useDisclosure"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { MAX_CHROME_FONT_SCALE } from "theme/typography"
 
 interface AreaPickerProps {
   value: Area
@@ -29,7 +30,12 @@ export function AreaPicker({ value, onChange }: AreaPickerProps) {
         <Text variant="title" className="flex-1">
           {areaName}
         </Text>
-        <Text variant="compact" weight="semibold" tone="accent">
+        <Text
+          variant="compact"
+          weight="semibold"
+          tone="accent"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        >
           {t("common:actions.change")}
         </Text>
       </Touchable>

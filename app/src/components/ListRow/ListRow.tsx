@@ -8,6 +8,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { MAX_CHROME_FONT_SCALE } from "theme/typography"
 
 interface ListRowProps {
   leading: ReactNode
@@ -58,6 +59,7 @@ export function ListRow({
               <Text
                 variant="detail"
                 tone={isHighlighted ? "accent" : "secondary"}
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
               >
                 {age}
               </Text>
@@ -65,7 +67,7 @@ export function ListRow({
           </View>
           <View className="flex-row items-center gap-2">
             <View className="flex-1 gap-px">
-              <Text variant="detail" tone="secondary">
+              <Text variant="detail" tone="secondary" numberOfLines={2}>
                 {detail}
               </Text>
               {preview ? (

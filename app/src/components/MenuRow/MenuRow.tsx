@@ -4,6 +4,7 @@ import { Spinner } from "components/Spinner/Spinner"
 import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
+import { MAX_CHROME_FONT_SCALE } from "theme/typography"
 import { RowLabel, type RowLabelProps } from "./RowLabel"
 
 export interface MenuRowProps extends RowLabelProps {
@@ -39,6 +40,7 @@ export function MenuRow({
         <Text
           variant="detail"
           tone="secondary"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
           className="max-w-[40%] text-right"
         >
           {value}

@@ -8,6 +8,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Calendar } from "react-native-calendars"
+import { MAX_CHROME_FONT_SCALE } from "theme/typography"
 import { capitalizeText } from "utils/formatter"
 import { getMonthStart, listWeekDates } from "utils/wallTime"
 import {
@@ -39,6 +40,7 @@ export function MonthCalendar(selection: DaySelection) {
           role="heading"
           aria-live="polite"
           variant="title"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
           className="flex-1"
         >
           {capitalizeText(formatDate(month, "monthYear"))}
@@ -62,6 +64,7 @@ export function MonthCalendar(selection: DaySelection) {
             key={date}
             variant="detail"
             tone="secondary"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
             className="flex-1 text-center"
           >
             {formatDate(date, "weekdayInitial")}

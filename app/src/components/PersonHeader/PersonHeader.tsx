@@ -3,7 +3,8 @@ import { Avatar } from "components/Avatar/Avatar"
 import { Text } from "components/Text/Text"
 import type { ReactNode } from "react"
 import { View } from "react-native"
-import { MAX_CHROME_FONT_SCALE } from "theme/typography"
+
+const LONG_NAME_LENGTH = 24
 
 interface PersonHeaderProps {
   person: { fullName: string; phone: string }
@@ -17,9 +18,10 @@ export function PersonHeader({ person, action }: PersonHeaderProps) {
       <View className="flex-1 pl-3.5">
         <Text
           role="heading"
-          variant="hero"
-          numberOfLines={3}
-          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          variant={
+            person.fullName.length > LONG_NAME_LENGTH ? "header" : "hero"
+          }
+          weight="bold"
         >
           {person.fullName}
         </Text>

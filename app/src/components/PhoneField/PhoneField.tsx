@@ -12,6 +12,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { formatWithMask } from "react-native-mask-input"
+import { MAX_FONT_SCALE, MAX_HEADING_FONT_SCALE } from "theme/typography"
 import {
   createPhoneMask,
   getDialCode,
@@ -98,6 +99,9 @@ export function PhoneField({
         <Input
           aria-label={label}
           placeholder={isProminent ? label : undefined}
+          maxFontSizeMultiplier={
+            isProminent ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE
+          }
           size={size}
           inputMode="tel"
           value={text}

@@ -40,12 +40,12 @@ export function ProgressHeader({
         <View className="flex-1 justify-center gap-0.5">
           <Text
             role="heading"
-            variant={title.length > LONG_TITLE_LENGTH ? "section" : "hero"}
+            variant={title.length > LONG_TITLE_LENGTH ? "header" : "hero"}
             weight="bold"
           >
             {title}
           </Text>
-          <Text variant="detail" tone="secondary">
+          <Text variant="detail" tone="secondary" numberOfLines={2}>
             {address ? `${areaName} · ${formatAddress(address)}` : areaName}
           </Text>
         </View>

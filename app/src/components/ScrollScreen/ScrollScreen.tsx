@@ -27,6 +27,7 @@ export function ScrollScreen({
     <Screen>
       {header}
       <ScrollView
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         className={clsx("flex-1", isGrouped ? "bg-grouped" : "bg-page")}
         contentContainerStyle={{

@@ -8,6 +8,7 @@ import { useIsOnline } from "hooks/useIsOnline"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { MAX_CHROME_FONT_SCALE } from "theme/typography"
 
 interface StaleNoticeProps {
   query: QueryState
@@ -32,7 +33,12 @@ export function StaleNotice({ query, className }: StaleNoticeProps) {
       )}
     >
       <Icon icon={CloudOff} tone="secondary" size={14} />
-      <Text variant="detail" tone="secondary" className="shrink">
+      <Text
+        variant="detail"
+        tone="secondary"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        className="shrink"
+      >
         {t(isOnline ? "stale.failed" : "stale.offline", { time })}
       </Text>
       {isOnline && (

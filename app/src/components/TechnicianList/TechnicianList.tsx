@@ -1,4 +1,3 @@
-import { SectionLabel } from "components/SectionLabel/SectionLabel"
 import { SelectionMark } from "components/SelectionMark/SelectionMark"
 import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
@@ -44,10 +43,14 @@ export function TechnicianList({
   return (
     <View>
       <View className="flex-row items-center gap-2.5 pr-8">
-        <SectionLabel
-          label={t("availability.label")}
-          className="min-w-[88px]"
-        />
+        <Text
+          role="heading"
+          variant="label"
+          allowFontScaling={false}
+          className="w-[88px]"
+        >
+          {t("availability.label")}
+        </Text>
         <View aria-hidden className="flex-1 flex-row justify-between">
           {[startMin, (startMin + endMin) / 2, endMin].map((minute) => (
             <Text

@@ -5,7 +5,7 @@ import {
   type TextProps as NativeTextProps,
 } from "react-native"
 import { TEXT_TONE_CLASSES, type Tone } from "theme/tones"
-import { MAX_FONT_SCALE } from "theme/typography"
+import { MAX_FONT_SCALE, MAX_HEADING_FONT_SCALE } from "theme/typography"
 
 const WEIGHT_CLASSES = {
   regular: "font-regular",
@@ -27,6 +27,8 @@ const VARIANTS = {
   label: { className: "text-label uppercase tracking-[0.4px]", weight: "bold" },
 } as const
 
+const HEADING_VARIANTS = new Set(["display", "hero", "section", "header"])
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS
   tone?: Tone
@@ -42,7 +44,9 @@ export const Text = memo(function Text({
 }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        HEADING_VARIANTS.has(variant) ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE
+      }
       className={clsx(
         VARIANTS[variant].className,
         WEIGHT_CLASSES[weight],

@@ -1,7 +1,7 @@
 import type { Translation } from "../types"
 
 export const errors: Translation<"errors"> = {
-  network_error: "Connessione non riuscita. Controlla la rete e riprova.",
+  network_error: "Non riusciamo a collegarci. Controlla la rete e riprova.",
   invalid_input: "Alcuni dati non sono corretti. Controllali e riprova.",
   invalid_photo: "Non riusciamo a leggere questa foto. Provane un'altra.",
   wrong_code: "Il codice non è corretto. Controllalo e riprova.",

@@ -8,7 +8,7 @@ export const newRequest: Translation<"newRequest"> = {
     saved: "Bozza salvata",
     discard: "Scarta bozza",
     discardTitle: "Scartare la bozza?",
-    discardMessage: "Quello che hai scritto e le foto saranno rimossi.",
+    discardMessage: "Quello che hai scritto e allegato andrà perso.",
   },
   type: "Tipo di richiesta",
   area: "Servizio",
@@ -48,7 +48,7 @@ export const newRequest: Translation<"newRequest"> = {
     dayPart: "Fascia oraria",
     morning: "Mattina",
     afternoon: "Pomeriggio",
-    allDay: "Qualsiasi ora",
+    allDay: "Qualsiasi",
     add: "Aggiungi questo orario",
   },
   safety: {

@@ -109,7 +109,7 @@ export const profile: Translation<"profile"> = {
     unnamed: "Telefono sconosciuto",
     lastUsed: "Ultimo utilizzo: {{time}}",
     signOutDevice: "Esci da {{device}}",
-    confirmTitle: "Uscire da {{device}}?",
+    confirmTitle: "Uscire da “{{device}}”?",
     confirmMessage:
       "Perde subito l'accesso e i tuoi dati vengono rimossi appena torna in rete.",
     signedOut: "Telefono disconnesso",

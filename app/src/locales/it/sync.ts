@@ -23,8 +23,7 @@ export const sync: Translation<"sync"> = {
       photoLibrary: "L'accesso alle foto è disattivato.",
       both: "L'accesso a fotocamera e foto è disattivato.",
     },
-    deniedHint:
-      "Per allegare foto, consenti l'accesso nelle impostazioni del telefono.",
+    deniedHint: "Per allegare foto, attivalo nelle impostazioni del telefono.",
     numbered: "Foto {{number}}",
     remove: "Rimuovi la foto {{number}}",
     uploading: "Caricamento della foto",

@@ -1,8 +1,8 @@
 import type { TimeWindow } from "@fusewell/contract"
 import { Button } from "components/Button/Button"
-import { ChipGroup } from "components/ChipGroup/ChipGroup"
 import { MonthCalendar } from "components/MonthCalendar/MonthCalendar"
 import type { OverlayControlProps } from "components/Overlay/Overlay"
+import { SegmentedControl } from "components/SegmentedControl/SegmentedControl"
 import { Sheet } from "components/Sheet/Sheet"
 import { useFirmClock } from "hooks/useFirmClock"
 import { useFormat } from "hooks/useFormat"
@@ -62,7 +62,7 @@ export function WindowSheet({ isOpen, onClose, onAdd }: WindowSheetProps) {
         maxDate={addDays(today, MAX_DAYS_AHEAD)}
         onChange={setDate}
       />
-      <ChipGroup
+      <SegmentedControl
         label={t("windows.dayPart")}
         options={DAY_PARTS.map((part) => ({
           value: part,

@@ -3,7 +3,7 @@ import { Text } from "components/Text/Text"
 import X from "lucide-react-native/icons/x"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { MAX_CHROME_FONT_SCALE } from "theme/typography"
+import { MAX_HEADING_FONT_SCALE } from "theme/typography"
 
 interface SheetHandleProps {
   title: string
@@ -27,19 +27,14 @@ export function SheetHandle({
       <View className="mb-1 mr-2.5 h-1 w-10 self-center rounded-full bg-border" />
       <View className="flex-row">
         <View className="flex-1 gap-0.5 py-2.5">
-          <Text
-            role="heading"
-            variant="section"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-          >
+          <Text role="heading" variant="section" numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (
             <Text
               variant="compact"
               tone="secondary"
-              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
             >
               {subtitle}
             </Text>

@@ -1,4 +1,5 @@
 import { AREAS } from "@fusewell/contract"
+import { clsx } from "clsx"
 import { AreaArt } from "components/AreaArt/AreaArt"
 import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
@@ -10,6 +11,12 @@ import { SHADOWS } from "theme/shadows"
 /** The width, at a font scale of 1, that keeps a label's longest word on one line. */
 const MIN_COLUMN_WIDTH = 104
 const MIN_WIDE_COLUMN_WIDTH = 130
+
+const ART_CLASSES_BY_COLUMN_COUNT: Record<number, string> = {
+  1: "h-16 w-20",
+  2: "h-[92px]",
+  3: "h-[76px]",
+}
 
 function arrangeRows(unscaledWidth: number) {
   if (unscaledWidth >= 3 * MIN_COLUMN_WIDTH)
@@ -31,15 +38,18 @@ export function AreaTiles() {
         <Touchable
           key={area}
           onPress={() => navigation.navigate("NewRequest", { area })}
-          className="flex-1 gap-1.5"
+          className={clsx(
+            "flex-1",
+            areas.length > 1 ? "gap-1.5" : "flex-row items-center gap-3"
+          )}
         >
           <View className="rounded-tile" style={SHADOWS.tile}>
             <AreaArt
               area={area}
-              className={areas.length > 2 ? "h-[76px]" : "h-[92px]"}
+              className={ART_CLASSES_BY_COLUMN_COUNT[areas.length]}
             />
           </View>
-          <Text variant="compact" weight="semibold">
+          <Text variant="compact" weight="semibold" className="shrink">
             {t(`area.${area}`)}
           </Text>
         </Touchable>

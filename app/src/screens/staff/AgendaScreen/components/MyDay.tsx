@@ -43,12 +43,16 @@ function VisitCard({ entry }: { entry: VisitEntry }) {
       style={{ backgroundColor: entry.tint }}
     >
       <View className="flex-1 gap-px">
-        <Text variant="title" numberOfLines={3}>
+        <Text variant="title" numberOfLines={2}>
           {entry.title}
         </Text>
-        <Text variant="detail">{entry.customerName}</Text>
+        <Text variant="detail" numberOfLines={1}>
+          {entry.customerName}
+        </Text>
         {entry.addressText ? (
-          <Text variant="detail">{entry.addressText}</Text>
+          <Text variant="detail" numberOfLines={3}>
+            {entry.addressText}
+          </Text>
         ) : null}
         <StatusLine {...entry.status} className="pt-1" />
       </View>
