@@ -109,6 +109,7 @@ export function PagedList<Item extends Identified>({
       maintainVisibleContentPosition={{ disabled: isNearTop }}
       onScroll={({ nativeEvent }) => trackPosition(nativeEvent)}
       onScrollBeginDrag={Keyboard.dismiss}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       {...listProps}
     />

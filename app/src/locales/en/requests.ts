@@ -132,7 +132,7 @@ export const requests = {
     sent: "Sent {{time}}",
     chat: "Chat with support",
     again: "Request again",
-    withLocation: "Your position was sent with the request.",
+    withLocation: "Your location was sent with the request.",
     chatShort: "Chat",
   },
   emergency: {
@@ -173,7 +173,7 @@ export const requests = {
     edit: "Edit and send again",
     discard: "Discard request",
     discardTitle: "Discard this request?",
-    discardMessage: "What you wrote and its photos will be removed.",
+    discardMessage: "What you wrote and attached will be lost.",
     keep: "Keep it",
   },
   viewer: {

@@ -52,7 +52,7 @@ export const agenda: Translation<"agenda"> = {
     more: "Altri suggerimenti",
     pickAnother: "Scegli un altro orario",
     rightNow: "Subito",
-    preferred_window: "Orario chiesto dal cliente",
+    preferred_window: "Chiesto dal cliente",
     same_town: "già a {{city}}",
     soonest: "primo orario libero",
     trade_match: "disponibile, del settore",

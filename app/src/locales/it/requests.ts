@@ -177,8 +177,8 @@ export const requests: Translation<"requests"> = {
     edit: "Modifica e invia di nuovo",
     discard: "Scarta richiesta",
     discardTitle: "Scartare la richiesta?",
-    discardMessage: "Quello che hai scritto e le foto saranno rimossi.",
-    keep: "Tienila",
+    discardMessage: "Quello che hai scritto e allegato andrà perso.",
+    keep: "Non scartare",
   },
   viewer: {
     position: "{{position}} di {{total}}",

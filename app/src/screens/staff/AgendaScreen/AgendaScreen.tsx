@@ -9,6 +9,7 @@ import { useTechnicianDays } from "hooks/useTechnicianDays"
 import { useAppNavigation } from "navigation/useAppNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { getWeekAgendaArgs, schedulingApi } from "services/api/schedulingApi"
 import { getDayEntries } from "utils/technicianDay"
 import {
@@ -109,7 +110,9 @@ export function AgendaScreen() {
     <Screen>
       <AgendaHeader view={view} onViewChange={setChosenView} />
       <WeekPager date={date} today={today} onChange={changeDate} />
-      <WeekStrip value={date} onChange={changeDate} getMarker={getMarker} />
+      <View className="border-b border-hairline pb-1.5">
+        <WeekStrip value={date} onChange={changeDate} getMarker={getMarker} />
+      </View>
       <AgendaAlerts conflicts={conflicts} />
       <QueryView query={query}>{renderDay}</QueryView>
     </Screen>

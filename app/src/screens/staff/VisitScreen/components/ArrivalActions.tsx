@@ -43,18 +43,18 @@ export function ArrivalActions({ appointment }: { appointment: Appointment }) {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row gap-2">
         <Button
           variant="outlined"
           size="compact"
-          className="min-w-[47%] grow"
+          className="flex-1"
           label={t("noAccess.title")}
           onPress={noAccessSheet.open}
         />
         <Button
           variant="outlined"
           size="compact"
-          className="min-w-[47%] grow"
+          className="flex-1"
           {...(isOnWay ? onWayAction : startAction)}
         />
       </View>
