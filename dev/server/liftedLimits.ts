@@ -5,6 +5,7 @@ const UNREACHABLE_COUNT = 1_000_000_000
 /** Demo data, tests and benchmarks sign in and write far more often than people do. */
 export const LIFTED_LIMITS = {
   writesPerMinute: UNREACHABLE_COUNT,
+  uploadsPerHour: UNREACHABLE_COUNT,
   framesPerSecond: UNREACHABLE_COUNT,
   codesPerRecipientPerDay: UNREACHABLE_COUNT,
   codesPerNetworkPerHour: UNREACHABLE_COUNT,

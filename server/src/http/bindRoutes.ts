@@ -4,6 +4,7 @@ import {
   type RouteDefinition,
   type RouteName,
 } from "@fusewell/contract"
+import { secondsInHour, secondsInMinute } from "date-fns/constants"
 import type { Express, Request, Response } from "express"
 import { RateLimiterMemory } from "rate-limiter-flexible"
 import type { Actor } from "../auth/queries"
@@ -61,7 +62,11 @@ export function bindRoutes(
   const readMultipart = createMultipartReader()
   const writeLimiter = new RateLimiterMemory({
     points: context.limits.writesPerMinute,
-    duration: 60,
+    duration: secondsInMinute,
+  })
+  const uploadLimiter = new RateLimiterMemory({
+    points: context.limits.uploadsPerHour,
+    duration: secondsInHour,
   })
 
   async function authorizeCall(request: Request, route: RouteDefinition) {
@@ -76,6 +81,7 @@ export function bindRoutes(
       )
     }
     if (route.method !== "GET") await consumeRateLimit(writeLimiter, actor.id)
+    if (route.isMultipart) await consumeRateLimit(uploadLimiter, actor.id)
     return createUserContext(context, actor)
   }
 

@@ -89,6 +89,7 @@ export const environmentSchema = z.object({
     .pipe(z.enum(["debug", "info", "warn", "error", "silent"]))
     .default("info"),
   WRITES_PER_MINUTE: createRateLimitSchema(DEFAULT_LIMITS.writesPerMinute),
+  UPLOADS_PER_HOUR: createRateLimitSchema(DEFAULT_LIMITS.uploadsPerHour),
   FRAMES_PER_SECOND: createRateLimitSchema(DEFAULT_LIMITS.framesPerSecond),
   CODES_PER_RECIPIENT_PER_DAY: createRateLimitSchema(
     DEFAULT_LIMITS.codesPerRecipientPerDay

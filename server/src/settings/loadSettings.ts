@@ -54,6 +54,7 @@ function getLimits(environment: Environment): ServerLimits {
   return {
     ...DEFAULT_LIMITS,
     writesPerMinute: environment.WRITES_PER_MINUTE,
+    uploadsPerHour: environment.UPLOADS_PER_HOUR,
     framesPerSecond: environment.FRAMES_PER_SECOND,
     codesPerRecipientPerDay: environment.CODES_PER_RECIPIENT_PER_DAY,
     codesPerNetworkPerHour: environment.CODES_PER_NETWORK_PER_HOUR,

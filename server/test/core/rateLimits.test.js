@@ -1,0 +1,41 @@
+import { expect, test } from "vitest"
+import { uploadPhoto } from "../support/requests"
+import { startSuiteServer } from "../support/testServer"
+import { createPhoneNumber, signIn } from "../support/users"
+
+const server = await startSuiteServer({
+  limits: { writesPerMinute: 2, uploadsPerHour: 1 },
+})
+
+function sendWrite(user) {
+  return user.send("updateMe", { body: { language: "it" } })
+}
+
+async function createThrottledUser() {
+  const user = await signIn(server, createPhoneNumber())
+  await Promise.all([sendWrite(user), sendWrite(user)])
+  return user
+}
+
+test("a write past writesPerMinute is refused with retryAfter", async () => {
+  const user = await createThrottledUser()
+
+  expect(await sendWrite(user)).toMatchObject({
+    status: 429,
+    body: { code: "rate_limited", retryAfter: expect.any(Number) },
+  })
+})
+
+test("one user's writes do not count against another", async () => {
+  await createThrottledUser()
+  const otherUser = await signIn(server, createPhoneNumber())
+
+  expect(await sendWrite(otherUser)).toMatchObject({ status: 200 })
+})
+
+test("an upload past uploadsPerHour is refused", async () => {
+  const user = await signIn(server, createPhoneNumber())
+  await uploadPhoto(user)
+
+  await expect(uploadPhoto(user)).rejects.toThrow("rate_limited")
+})
