@@ -41,6 +41,12 @@ test.each([
   ["staff", "Quoted · accepted, offer slots", "active", { status: "quoted" }],
   ["customer", "Submitted · not yet seen", "accent", UNSEEN_EMERGENCY],
   ["staff", "Submitted · emergency, not yet seen", "accent", UNSEEN_EMERGENCY],
+  [
+    "staff",
+    "Submitted · emergency, send a technician",
+    "accent",
+    { ...UNSEEN_EMERGENCY, isSeen: true },
+  ],
   ["staff", "Submitted · urgent, offer slots", "accent", { isUrgent: true }],
   [
     "staff",

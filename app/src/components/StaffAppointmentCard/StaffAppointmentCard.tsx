@@ -1,8 +1,4 @@
-import {
-  isOpenStatus,
-  type Appointment,
-  type RequestDetail,
-} from "@fusewell/contract"
+import { isOpenStatus, type Appointment } from "@fusewell/contract"
 import { Card } from "components/Card/Card"
 import { Icon } from "components/Icon/Icon"
 import { SectionLabel } from "components/SectionLabel/SectionLabel"
