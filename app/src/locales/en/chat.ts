@@ -43,6 +43,7 @@ export const chat = {
   removedMessage: "Message removed",
   state: { sent: "Sent", read: "Read" },
   cannotOpenLink: "This device can't open that link",
+  resolve: "No answer needed",
   jumpToLatest: "Jump to latest",
   closed: "This customer's account has been deleted.",
   composer: {

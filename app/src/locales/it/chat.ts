@@ -46,6 +46,7 @@ export const chat: Translation<"chat"> = {
   removedMessage: "Messaggio rimosso",
   state: { sent: "Inviato", read: "Letto" },
   cannotOpenLink: "Questo dispositivo non può aprire il link",
+  resolve: "Non serve rispondere",
   jumpToLatest: "Vai all'ultimo messaggio",
   closed: "L'account di questo cliente è stato eliminato.",
   composer: {

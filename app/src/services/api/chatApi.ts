@@ -5,7 +5,12 @@ import type { AppThunk, RootState } from "store/types"
 import { api } from "./api"
 import { callRoute } from "./callRoute"
 import { createScreenQueryHook } from "./createScreenQueryHook"
-import { createQueryFn, defineList, defineQuery } from "./defineEndpoint"
+import {
+  createQueryFn,
+  defineList,
+  defineMutation,
+  defineQuery,
+} from "./defineEndpoint"
 import {
   fetchLatestMessages,
   getNewestSequence,
@@ -14,6 +19,7 @@ import {
   type MessagePage,
 } from "./messagePages"
 import { PAGING_OPTIONS, type CursorTrail, type FetchPage } from "./paging"
+import { getThreadTags } from "./tags"
 
 interface OlderMessagesArgs {
   threadId: string
@@ -117,6 +123,9 @@ export const chatApi = api.injectEndpoints({
     getThread: defineQuery(build, "getThread", {
       provides: ({ params }) => [{ type: "Thread", id: params.id }],
     }),
+    resolveThread: defineMutation(build, "resolveThread", {
+      invalidates: ({ params }) => getThreadTags(params.id, null),
+    }),
     // Not an infinite query, whose page fetches overwrite messages that arrive meanwhile.
     listMessages: build.query<MessagePage, string>({
       queryFn: createQueryFn((threadId: string, { http, cachedData }) =>
@@ -153,6 +162,7 @@ export const chatApi = api.injectEndpoints({
 export const {
   useListThreadsInfiniteQuery,
   useListOlderMessagesInfiniteQuery,
+  useResolveThreadMutation,
 } = chatApi
 
 export const useCountThreadsQuery = createScreenQueryHook(

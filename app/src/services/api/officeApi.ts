@@ -48,11 +48,16 @@ export const officeApi = api.injectEndpoints({
       "createPhonedInRequest",
       requestReplyOptions
     ),
-    correctCustomerPhone: defineMutation(
-      build,
-      "correctCustomerPhone",
-      requestReplyOptions
-    ),
+    correctCustomerPhone: defineMutation(build, "correctCustomerPhone", {
+      ...requestReplyOptions,
+      // The request may move to a customer with other earlier jobs.
+      invalidates: (args) => [
+        ...getRequestTags(args.params.id),
+        ...getOfficeTags(args),
+        "Thread",
+        "ThreadList",
+      ],
+    }),
   }),
 })
 

@@ -14,6 +14,7 @@ import { buildTimeline, type TimelineRow } from "../buildTimeline"
 import { useFollowLatest } from "../useFollowLatest"
 import { useMessageWindow } from "../useMessageWindow"
 import { MessageBubble } from "./MessageBubble"
+import { ResolveButton } from "./ResolveButton"
 import { DayLabel, EventLabel } from "./TimelineLabels"
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true }
@@ -71,6 +72,14 @@ export const Timeline = memo(function Timeline({
     if (lastUnsentId) jumpToLatest()
   }, [lastUnsentId, jumpToLatest])
 
+  const [lastMessage] = latest.items
+  const isAnswerable =
+    user.role === "staff" &&
+    lastMessage?.senderRole === "customer" &&
+    !lastUnsentId
+  const resolveButton = isAnswerable ? (
+    <ResolveButton lastMessage={lastMessage} />
+  ) : null
   const pageFooter = (
     <PageFooter hasFailed={pages.hasFailed} onRetry={pages.retryLoad} />
   )
@@ -88,7 +97,7 @@ export const Timeline = memo(function Timeline({
         onEndReached={pages.loadNewer}
         onEndReachedThreshold={1}
         ListHeaderComponent={pages.hasOlder ? pageFooter : null}
-        ListFooterComponent={hasNewer ? pageFooter : null}
+        ListFooterComponent={hasNewer ? pageFooter : resolveButton}
         onScroll={handleScroll}
         contentContainerStyle={{ paddingBottom: 10 }}
         tabIndex={0}
