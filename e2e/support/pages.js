@@ -30,3 +30,9 @@ export async function createPage(context, clock, errors) {
   await page.addInitScript(shiftDate, clock.now() - Date.now())
   return page
 }
+
+/** Moves `clock` and the date of `page` forward. A reload undoes the page's change. */
+export function advanceTime(clock, page, milliseconds) {
+  clock.advanceTime(milliseconds)
+  return page.evaluate(shiftDate, milliseconds)
+}
