@@ -1,4 +1,4 @@
-import { createRequest, sendQuote } from "../server/test/support/requests"
+import { sendQuote } from "../server/test/support/requests"
 import { bookVisit } from "../server/test/support/scheduling"
 import { pressButton } from "./support/account"
 import { openTab } from "./support/booking"

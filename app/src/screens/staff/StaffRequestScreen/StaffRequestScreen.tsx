@@ -51,7 +51,7 @@ export function StaffRequestScreen({ route }: ScreenProps<"RequestDetail">) {
             <RequestCards
               request={loadedRequest}
               officeQuery={officeQuery}
-              dialogs={dialogs}
+              openDialog={dialogs.openDialog}
             />
             <Deferred>
               <RequestOverlays request={loadedRequest} dialogs={dialogs} />

@@ -1,6 +1,6 @@
 import type { RequestDetail } from "@fusewell/contract"
 import type { OverlayControlProps } from "components/Overlay/Overlay"
-import { useState } from "react"
+import { useCallback, useState } from "react"
 
 export type DialogName =
   | "menu"
@@ -17,7 +17,7 @@ export type DialogName =
 export function useRequestDialogs() {
   const [openName, setOpenName] = useState<DialogName | null>(null)
   return {
-    openDialog: (name: DialogName) => setOpenName(name),
+    openDialog: useCallback((name: DialogName) => setOpenName(name), []),
     getDialogProps: (name: DialogName): OverlayControlProps => ({
       isOpen: openName === name,
       onClose: () =>

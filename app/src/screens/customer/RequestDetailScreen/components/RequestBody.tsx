@@ -1,5 +1,6 @@
 import type { RequestDetail } from "@fusewell/contract"
 import { AppointmentCard } from "components/AppointmentCard/AppointmentCard"
+import { Deferred } from "components/Deferred/Deferred"
 import { ProblemCard } from "components/ProblemCard/ProblemCard"
 import { QuoteList } from "components/QuoteList/QuoteList"
 import { RequestHistory } from "components/RequestHistory/RequestHistory"
@@ -37,8 +38,10 @@ export function RequestBody({ request }: { request: RequestDetail }) {
           request={request}
           siteNote={<SiteNote request={request} />}
         />
-        <RequestHistory history={request.history} />
-        <CancelRequest request={request} />
+        <Deferred>
+          <RequestHistory history={request.history} />
+          <CancelRequest request={request} />
+        </Deferred>
       </View>
     </>
   )

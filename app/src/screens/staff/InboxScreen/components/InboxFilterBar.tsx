@@ -6,18 +6,16 @@ import {
 import { AreaArt } from "components/AreaArt/AreaArt"
 import { ChipGroup } from "components/ChipGroup/ChipGroup"
 import { IconButton } from "components/IconButton/IconButton"
-import { SearchField } from "components/SearchField/SearchField"
 import { Text } from "components/Text/Text"
-import { useDebouncedValue } from "hooks/useDebouncedValue"
 import { useDisclosure } from "hooks/useDisclosure"
-import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
 import X from "lucide-react-native/icons/x"
-import { memo, useEffect, useState } from "react"
+import { memo } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useCountRequestsQuery } from "services/api/requestApi"
 import type { InboxFilters } from "../useInboxFilters"
 import { AreaFilterSheet } from "./AreaFilterSheet"
+import { InboxSearchField } from "./InboxSearchField"
 
 const BROWSING_FILTERS: RequestFilter[] = [
   "open",
@@ -27,7 +25,6 @@ const BROWSING_FILTERS: RequestFilter[] = [
 ]
 const SEARCH_FILTERS: RequestFilter[] = ["all", "open", "needs_us", "closed"]
 
-/** Holds the typed text itself, so that typing does not redraw the list. */
 export const InboxFilterBar = memo(function InboxFilterBar({
   filters,
 }: {
@@ -38,12 +35,6 @@ export const InboxFilterBar = memo(function InboxFilterBar({
     filters
   const areaSheet = useDisclosure()
   const { data: counts } = useCountRequestsQuery({ query: { status, area } })
-  const [searchText, setSearchText] = useState("")
-  const debouncedQuery = useDebouncedValue(searchText.trim())
-  useEffect(
-    () => setSearchQuery(debouncedQuery),
-    [debouncedQuery, setSearchQuery]
-  )
 
   // The counts ignore the search, so they would contradict its results.
   const visibleCounts = isSearching ? undefined : counts
@@ -58,20 +49,9 @@ export const InboxFilterBar = memo(function InboxFilterBar({
 
   return (
     <View className="gap-2 pb-2">
-      <SearchField
-        label={t("inbox.search")}
-        placeholder={t("inbox.searchPlaceholder")}
-        value={searchText}
-        onChangeText={setSearchText}
-        className="mx-4"
-        trailing={
-          <IconButton
-            icon={SlidersHorizontal}
-            size={18}
-            label={t("inbox.filterByArea")}
-            onPress={areaSheet.open}
-          />
-        }
+      <InboxSearchField
+        onSearch={setSearchQuery}
+        onFilterPress={areaSheet.open}
       />
       <ChipGroup
         key={String(isSearching)}

@@ -1,5 +1,6 @@
-import type { OfficeDetail } from "@fusewell/contract"
+import type { OfficeDetail, RequestDetail } from "@fusewell/contract"
 import { CustomerCard } from "components/CustomerCard/CustomerCard"
+import { Deferred } from "components/Deferred/Deferred"
 import { PrivateNotes } from "components/PrivateNotes/PrivateNotes"
 import { ProblemCard } from "components/ProblemCard/ProblemCard"
 import type { QueryState } from "components/QueryView/queryState"
@@ -8,21 +9,24 @@ import { RequestHistory } from "components/RequestHistory/RequestHistory"
 import { RequestProgress } from "components/RequestProgress/RequestProgress"
 import { Skeleton } from "components/Skeleton/Skeleton"
 import { StaffAppointmentCard } from "components/StaffAppointmentCard/StaffAppointmentCard"
+import { memo } from "react"
 import { View } from "react-native"
 import { isAppointmentFirst } from "utils/scheduling"
-import type { RequestActionProps } from "../useRequestDialogs"
+import type { DialogName } from "../useRequestDialogs"
 import { EarlierJobs } from "./EarlierJobs"
 import { StaffQuotes } from "./StaffQuotes"
 import { UndeliveredNoticeBanner } from "./UndeliveredNoticeBanner"
 
-interface RequestCardsProps extends RequestActionProps {
+interface RequestCardsProps {
+  request: RequestDetail
+  openDialog: (name: DialogName) => void
   officeQuery: QueryState<OfficeDetail>
 }
 
-export function RequestCards({
+export const RequestCards = memo(function RequestCards({
   request,
   officeQuery,
-  dialogs,
+  openDialog,
 }: RequestCardsProps) {
   const office = officeQuery.currentData
   const quoteCards = <StaffQuotes key="quotes" request={request} />
@@ -30,8 +34,8 @@ export function RequestCards({
     <StaffAppointmentCard
       key="appointment"
       request={request}
-      onOfferSlots={() => dialogs.openDialog("offerSlots")}
-      onBookVisit={() => dialogs.openDialog("bookVisit")}
+      onOfferSlots={() => openDialog("offerSlots")}
+      onBookVisit={() => openDialog("bookVisit")}
     />
   )
 
@@ -47,21 +51,23 @@ export function RequestCards({
         {isAppointmentFirst(request)
           ? [appointmentCard, quoteCards]
           : [quoteCards, appointmentCard]}
-        <QueryView
-          isCompact
-          query={officeQuery}
-          hasStaleNotice={false}
-          skeleton={<Skeleton className="h-20" />}
-        >
-          {({ notes, earlierRequests }) => (
-            <>
-              <PrivateNotes request={request} notes={notes} />
-              <EarlierJobs requests={earlierRequests} />
-            </>
-          )}
-        </QueryView>
-        <RequestHistory history={request.history} />
+        <Deferred>
+          <QueryView
+            isCompact
+            query={officeQuery}
+            hasStaleNotice={false}
+            skeleton={<Skeleton className="h-20" />}
+          >
+            {({ notes, earlierRequests }) => (
+              <>
+                <PrivateNotes request={request} notes={notes} />
+                <EarlierJobs requests={earlierRequests} />
+              </>
+            )}
+          </QueryView>
+          <RequestHistory history={request.history} />
+        </Deferred>
       </View>
     </>
   )
-}
+})
