@@ -1,10 +1,10 @@
-const path = require("node:path")
 const { compilerOptions } = require("./tsconfig.json")
 
+// Targets stay relative, because every checkout on a machine shares Metro's cache.
 const sourceAliases = Object.fromEntries(
   Object.entries(compilerOptions.paths).map(([pattern, [target]]) => [
     `^${pattern.replace("*", "(.+)")}`,
-    ([, subpath]) => path.join(__dirname, target.replace("*", subpath)),
+    target.replace("*", "\\1"),
   ])
 )
 
@@ -14,6 +14,9 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which React Native's preset does not transform.
     "@babel/plugin-transform-export-namespace-from",
-    ["module-resolver", { alias: sourceAliases, extensions: [".ts", ".tsx"] }],
+    [
+      "module-resolver",
+      { cwd: __dirname, alias: sourceAliases, extensions: [".ts", ".tsx"] },
+    ],
   ],
 }
