@@ -35,12 +35,19 @@ export function isAppointmentFirst(request: RequestDetail): boolean {
   )
 }
 
+export function isUnattendedEmergency({
+  area,
+  status,
+}: RequestDetail): boolean {
+  return area === "emergency_electrical" && status !== "in_progress"
+}
+
 /** An emergency cannot wait for an offer to be answered, and a caller without the app cannot answer one. */
 export function needsDirectBooking(request: RequestDetail): boolean {
   return (
     request.nextStep === "offer_slots" &&
     findConfirmedVisit(request) === undefined &&
-    (request.area === "emergency_electrical" || !request.customer.hasSignedIn)
+    (isUnattendedEmergency(request) || !request.customer.hasSignedIn)
   )
 }
 

@@ -30,6 +30,10 @@ export function StaffAppointmentCard({
   const earlierVisits = request.appointments.filter(
     (visit) => visit !== confirmedVisit
   )
+  // The visit may have ended on this phone, with its update still queued.
+  const isChangeable =
+    confirmedVisit &&
+    getVisitProgress(confirmedVisit).appointment.status === "confirmed"
   if (!isOpen && earlierVisits.length === 0) return null
 
   function renderVisit(visit: Appointment) {
@@ -61,7 +65,7 @@ export function StaffAppointmentCard({
         </Text>
       )}
       {isOpen && <TimeChangeReason request={request} />}
-      {confirmedVisit && (
+      {isChangeable && (
         <VisitChanges request={request} appointment={confirmedVisit} />
       )}
       {request.hasOpenOffer && <OpenOffer slots={request.slots} />}

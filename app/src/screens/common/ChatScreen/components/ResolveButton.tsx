@@ -23,7 +23,7 @@ export function ResolveButton({ lastMessage }: { lastMessage: Message }) {
 
   return (
     <Button
-      variant="text"
+      variant="outlined"
       size="compact"
       icon={Check}
       label={t("resolve")}
@@ -31,7 +31,7 @@ export function ResolveButton({ lastMessage }: { lastMessage: Message }) {
       onPress={() =>
         resolveThread({ params, body: { sequence } }).unwrap().catch(showError)
       }
-      className="mx-4 self-start"
+      className="mx-4 mt-2 self-start"
     />
   )
 }

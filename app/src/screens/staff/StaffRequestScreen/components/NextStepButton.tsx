@@ -4,7 +4,11 @@ import CalendarDays from "lucide-react-native/icons/calendar-days"
 import MessageCircle from "lucide-react-native/icons/message-circle"
 import { useAppNavigation } from "navigation/useAppNavigation"
 import { useTranslation } from "react-i18next"
-import { findConfirmedVisit, needsDirectBooking } from "utils/scheduling"
+import {
+  findConfirmedVisit,
+  isUnattendedEmergency,
+  needsDirectBooking,
+} from "utils/scheduling"
 import { useQuoteAction } from "../useQuoteAction"
 import type { RequestActionProps } from "../useRequestDialogs"
 
@@ -20,7 +24,7 @@ export function NextStepButton({
   const visit = findConfirmedVisit(request)
 
   if (needsDirectBooking(request)) {
-    const isEmergency = request.area === "emergency_electrical"
+    const isEmergency = isUnattendedEmergency(request)
     return (
       <Button
         size="footer"
