@@ -44,6 +44,8 @@ describe.each([0, 3 * SEARCH_WINDOW_SIZE + 10])(
       "+39 335 7654321",
       "0039 335-765-4321",
       "765-4321",
+      "ni",
+      "universita 3",
       "50%",
       "%",
     ])("%s finds the request", async (query) => {
@@ -52,6 +54,7 @@ describe.each([0, 3 * SEARCH_WINDOW_SIZE + 10])(
 
     test.each([
       "nicolo tigli",
+      "lo",
       "dimm_r",
       "dim%er",
       "\\",

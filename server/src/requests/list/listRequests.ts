@@ -28,7 +28,8 @@ type ListQuery = ParsedRouteInput<"listRequests">["query"]
 /** The values of `requests.priority`. */
 const PRIORITY = { normal: 0, urgent: 1, emergency: 2 }
 const MAX_REQUEST_NUMBER = 2 ** 31 - 1
-const TRIGRAM = /[\p{L}\p{N}]{3}/u
+// pg_trgm pads each word, so the first character of a word forms a trigram too.
+const TRIGRAM = /[\p{L}\p{N}]{3}|[ #'][\p{L}\p{N}]/u
 const cursorSchema = z.tuple([
   z.int().min(PRIORITY.normal).max(PRIORITY.emergency),
   z.int32(),

@@ -2,6 +2,7 @@ import { parsePhone, type CountryCode } from "@fusewell/contract"
 import { createContainsPattern, splitSearchWords } from "../../db/likePatterns"
 
 const REQUEST_NUMBER = /^#\d+$/
+const SHORT_WORD = /^[a-z\d]{1,2}$/
 const PHONE_FRAGMENT = /^[+(]*(\d[()./-]*){6,}$/
 
 function extractDigits(text: string): string {
@@ -11,6 +12,8 @@ function extractDigits(text: string): string {
 function normalizeWord(word: string): string {
   // The trailing space keeps #1042 from matching #10420.
   if (REQUEST_NUMBER.test(word)) return `${word} `
+  // Anywhere but at the start of a word, one or two characters match nearly everything.
+  if (SHORT_WORD.test(word)) return ` ${word}`
   return PHONE_FRAGMENT.test(word) ? extractDigits(word) : word
 }
 
