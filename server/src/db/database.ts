@@ -1,5 +1,6 @@
 import type pg from "pg"
 import type { BusEvent } from "../live/events"
+import { isConnectionError } from "./errors"
 import {
   beginTransaction,
   commitTransaction,
@@ -65,12 +66,17 @@ export function createDatabase(
   pool: pg.Pool,
   publish: (event: BusEvent) => void
 ): Database {
+  // A connection can fail after its commit, which leaves that change's events unpublished.
+  pool.on("release", (error) => {
+    if (isConnectionError(error)) publish({ kind: "resync" })
+  })
+
   async function runTransaction<Result>(
     work: (tx: Transaction) => Promise<Result>
   ) {
     const client = await pool.connect()
     const events: BusEvent[] = []
-    let isClientBroken = false
+    let rollbackError: Error | undefined
     try {
       await beginTransaction(client)
       const result = await work({
@@ -81,12 +87,12 @@ export function createDatabase(
       for (const event of events) publish(event)
       return result
     } catch (error) {
-      await rollBackTransaction(client).catch(() => {
-        isClientBroken = true
+      await rollBackTransaction(client).catch((failure: Error) => {
+        rollbackError = failure
       })
       throw error
     } finally {
-      client.release(isClientBroken)
+      client.release(rollbackError)
     }
   }
 

@@ -25,17 +25,22 @@ export function isStatementRejection(error: unknown): boolean {
   )
 }
 
-/** True when `error` comes from an unavailable database, network or disk, so a retry may succeed. */
-export function isTransientError(error: unknown): boolean {
-  if (error instanceof pg.DatabaseError) {
-    return (
-      error.severity === "FATAL" || TRANSIENT_SQL_STATE.test(error.code ?? "")
-    )
-  }
+/** True when a connection or a system call failed, so the outcome of a write is unknown. */
+export function isConnectionError(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) return error.severity === "FATAL"
   if (error instanceof AggregateError)
-    return error.errors.every(isTransientError)
+    return error.errors.every(isConnectionError)
   return (
     error instanceof Error &&
     ("syscall" in error || DRIVER_CONNECTION_MESSAGE.test(error.message))
+  )
+}
+
+/** True when `error` comes from an unavailable database, network or disk, so a retry may succeed. */
+export function isTransientError(error: unknown): boolean {
+  return (
+    isConnectionError(error) ||
+    (error instanceof pg.DatabaseError &&
+      TRANSIENT_SQL_STATE.test(error.code ?? ""))
   )
 }

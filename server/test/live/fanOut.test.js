@@ -63,6 +63,17 @@ test("a rolled-back transaction publishes nothing", async () => {
   expect(staffClient.listFrames("staff:changed")).toEqual([])
 })
 
+test("a connection that fails during a transaction makes clients resync", async () => {
+  const staffClient = await openSocket(server, owner)
+
+  const transaction = server.db.runTransaction((tx) =>
+    tx.query("SELECT pg_terminate_backend(pg_backend_pid())")
+  )
+  await expect(transaction).rejects.toThrow()
+
+  expect(await staffClient.waitForFrame("resync")).toEqual({ type: "resync" })
+})
+
 test("a server that loses its listener tells its clients to resync", async () => {
   const staffClient = await openSocket(peer, owner)
 
