@@ -13,7 +13,7 @@ function AlertRow({ text, onPress }: { text: string; onPress: () => void }) {
   return (
     <Touchable
       onPress={onPress}
-      className="mx-4 mt-1.5 min-h-11 flex-row items-center gap-2 rounded-tile bg-accent-tint px-3 py-1"
+      className="min-h-11 flex-row items-center gap-2 border-b border-hairline bg-accent-tint px-4 py-1"
     >
       <StatusLine tone="accent" text={text} className="flex-1" />
       <Icon icon={ChevronRight} tone="accent" size={18} />
