@@ -22,7 +22,7 @@ export const test = baseTest.extend({
   variant: [VARIANTS.regular, { option: true, scope: "worker" }],
   hasDemoData: true,
 
-  /** Seeded once for all of a worker's tours, so a tour changes no record that another relies on. */
+  /** Seeded once for all of a worker's tours, so a tour must not change a record that a later one needs. */
   demoServer: [
     async ({ variant }, use) => {
       const clock = createRunningClock()

@@ -1,8 +1,19 @@
 import { CUSTOMERS } from "../../../dev/demo/customers"
-import { TECHNICIANS } from "../../../dev/demo/staff"
-import { createPhonedInRequest } from "../../../server/test/support/requests"
-import { bookVisit } from "../../../server/test/support/scheduling"
-import { createPhoneNumber, signIn } from "../../../server/test/support/users"
+import { OWNER, TECHNICIANS } from "../../../dev/demo/staff"
+import {
+  createPhonedInRequest,
+  createRequest,
+} from "../../../server/test/support/requests"
+import {
+  addTimeOff,
+  bookVisit,
+  updateVisit,
+} from "../../../server/test/support/scheduling"
+import {
+  createCustomer,
+  createPhoneNumber,
+  signIn,
+} from "../../../server/test/support/users"
 
 async function bookCompetingVisit(server, start) {
   const technician = await signIn(server, TECHNICIANS.marco.phone)
@@ -52,4 +63,27 @@ export async function showBooking({ server, labels, openApp }) {
   await app.pressButton(reminders.offer.add)
   await app.revealText(reminders.visit.on)
   await app.captureState("booked-reminder")
+}
+
+export async function showVisitChanges({ server, labels, openApp }) {
+  const { agenda, booking, requests } = labels
+  const owner = await signIn(server, OWNER.phone)
+  const technician = await signIn(server, TECHNICIANS.youssef.phone)
+  const customer = await createCustomer(server, "Rosa Martini")
+  const request = await createRequest(customer)
+  const visit = await bookVisit(technician, request, "2027-03-04T13:00")
+  await updateVisit(technician, visit, { action: "on_way", etaMin: 30 })
+
+  const app = await openApp({ user: customer })
+  await app.captureScreen("history-empty", requests.closed.title)
+  await app.goBack()
+  await app.pressButton(request.title)
+  await app.revealText(booking.visit.arrival)
+  await app.captureState("request-on-the-way")
+
+  await addTimeOff(owner, technician, "2027-03-04T15:00", "2027-03-04T18:00")
+  const staffApp = await openApp({ user: technician })
+  await staffApp.openTab("Agenda")
+  await staffApp.revealText(agenda.day.clashCount_one)
+  await staffApp.captureState("agenda-clash", { isScrollable: true })
 }

@@ -18,6 +18,6 @@ export const TOURS = [
   officeTours,
   agendaTours,
   teamTours,
-  // Last, since it books an offer that the office tours show as open.
+  // Last, since they book visits and change the agenda that other tours show.
   bookingTours,
 ].flatMap(Object.values)
