@@ -9,7 +9,6 @@ export function createFormats(language: Language, currency: string) {
     useGrouping: true,
     currency,
     minimumFractionDigits: 2,
-    useGrouping: true,
   })
   const decimalFormat = new Intl.NumberFormat(locale, {
     maximumFractionDigits: 3,
