@@ -99,8 +99,9 @@ export function createApiClient(
     send,
     async call<Name extends RouteName>(name: Name, input?: CallInput<Name>) {
       const { status, body } = await send(name, input)
-      if (status >= 300)
+      if (status >= 300) {
         throw new Error(`${name} answered ${status}: ${JSON.stringify(body)}`)
+      }
       return body as RouteResponse<Name>
     },
   }

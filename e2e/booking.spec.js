@@ -48,8 +48,9 @@ async function synchronizeBookings(pages) {
   for (const page of pages) {
     await page.route(BOOKING_URL, async (route) => {
       heldRoutes.push(route)
-      if (heldRoutes.length === pages.length)
+      if (heldRoutes.length === pages.length) {
         await Promise.all(heldRoutes.map((heldRoute) => heldRoute.continue()))
+      }
     })
   }
 }

@@ -13,8 +13,9 @@ async function queueFirstMessage(phone, screenCount) {
   await expect(page.getByRole("textbox", { name: "Message" })).toBeVisible()
   await phone.setOnline(false)
   await typeAndSend(page, QUESTION)
-  for (let index = 0; index < screenCount; index++)
+  for (let index = 0; index < screenCount; index++) {
     await pressButton(page, "Back")
+  }
   await openTab(page, "Chats")
   return page.getByRole("button", { name: QUESTION })
 }

@@ -38,8 +38,9 @@ export async function removePath(path: string) {
 
 /** On Android the picker keeps full-size originals where neither the system nor its clean() removes them. */
 export async function removePickerCopies() {
-  if (ExternalDirectoryPath)
+  if (ExternalDirectoryPath) {
     await removePath(`${ExternalDirectoryPath}/Pictures`)
+  }
 }
 
 /** Removes shared copies, partial downloads and picked photos that were not imported. */

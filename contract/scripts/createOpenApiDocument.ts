@@ -92,8 +92,9 @@ function describeRequestBody({ body, isMultipart }: RouteDefinition) {
 }
 
 function describeSuccess({ response, fileType, status }: RouteDefinition) {
-  if (fileType)
+  if (fileType) {
     return { 200: { description: "The file", content: { [fileType]: {} } } }
+  }
   if (!response) return { 204: { description: "No content" } }
   return {
     [status ?? 200]: {

@@ -75,8 +75,9 @@ export class DemoUser {
     try {
       for await (const [data] of on(socket, "message", { close: ["close"] })) {
         const reply = serverFrameSchema.parse(JSON.parse(String(data)))
-        if ("code" in reply)
+        if ("code" in reply) {
           throw new Error(`${frame.type} answered ${reply.code}`)
+        }
         if (reply.type === "pong") return
         if (reply.type === "ready") {
           socket.send(JSON.stringify(frame))

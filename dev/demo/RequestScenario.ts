@@ -35,8 +35,9 @@ export class RequestScenario {
     const customer = Object.values(this.#users).find(
       ({ id }) => id === this.#ids.customer
     )
-    if (!customer)
+    if (!customer) {
       throw new Error(`Customer ${this.#ids.customer} is not signed in`)
+    }
     return customer
   }
 

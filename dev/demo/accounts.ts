@@ -22,8 +22,9 @@ async function createCustomer(
 ) {
   const customer = await signIn(server, phone)
   await customer.call("updateMe", { body: { fullName, email } })
-  for (const address of addresses)
+  for (const address of addresses) {
     await customer.call("createAddress", { body: address })
+  }
   if (email) {
     await customer.call("sendEmailCode")
     await customer.call("confirmEmail", {

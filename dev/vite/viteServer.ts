@@ -42,7 +42,8 @@ export async function startViteServer(
 
   const { depsOptimizer } = vite.environments.client
   await depsOptimizer?.scanProcessing
-  for (const { processing } of depsOptimizer?.metadata.depInfoList ?? [])
+  for (const { processing } of depsOptimizer?.metadata.depInfoList ?? []) {
     await processing
+  }
   return vite
 }

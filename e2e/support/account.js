@@ -14,8 +14,9 @@ export function getField(scope, name) {
 }
 
 export async function fillFields(scope, valuesByLabel) {
-  for (const [label, value] of Object.entries(valuesByLabel))
+  for (const [label, value] of Object.entries(valuesByLabel)) {
     await getField(scope, label).fill(value)
+  }
 }
 
 export async function requestCode(page, phoneNumber) {

@@ -15,9 +15,10 @@ export function findChromium() {
     .concat(MACOS_EXECUTABLES)
   const executablePath =
     process.env.CHROMIUM_PATH ?? candidates.find(existsSync)
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error(
       "Chromium is not on PATH. Install it, or set CHROMIUM_PATH."
     )
+  }
   return executablePath
 }

@@ -4,8 +4,9 @@ const NETWORK_LOG = /^Failed to load resource|^WebSocket connection to/
 function collectErrors(page, errors) {
   page.on("pageerror", (error) => errors.push(error.stack || error.message))
   page.on("console", (message) => {
-    if (message.type() === "error" && !NETWORK_LOG.test(message.text()))
+    if (message.type() === "error" && !NETWORK_LOG.test(message.text())) {
       errors.push(message.text())
+    }
   })
 }
 

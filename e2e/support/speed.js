@@ -18,8 +18,9 @@ function installRenderCounter() {
       if (isInList) globalThis.renderCounts.inLists += 1
     }
     if (fiber.child === previous?.child) return
-    for (let child = fiber.child; child; child = child.sibling)
+    for (let child = fiber.child; child; child = child.sibling) {
       countRenders(child, isInList)
+    }
   }
 
   globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {

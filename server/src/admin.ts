@@ -25,8 +25,9 @@ async function runAdmin(
 ): Promise<string> {
   if ([commandName, ...args].includes("--help")) return formatUsage()
   const command = commands.get(commandName)
-  if (!command)
+  if (!command) {
     throw new Error(`Unknown command '${commandName}'\n\n${formatUsage()}`)
+  }
 
   const options = Object.fromEntries(
     Object.keys(command.options).map((name) => [

@@ -12,8 +12,9 @@ export function useCalendarSetup(enableReminders: () => Promise<void>) {
   const { runAction, isBusy } = useAsyncAction(async () => {
     await enableReminders().catch(showError)
     const state = store.getState()
-    if (state.reminders.calendars && !selectReminderCalendar(state))
+    if (state.reminders.calendars && !selectReminderCalendar(state)) {
       picker.open()
+    }
   })
   return { runAction, isBusy, picker }
 }

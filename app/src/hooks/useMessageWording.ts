@@ -29,8 +29,9 @@ export function useMessageWording() {
   /** Names the sender, unless that is the customer whose name titles the chat. */
   function describeMessage(message: Sender & Content): string {
     const content = describeContent(message)
-    if (user.role === "staff" && message.senderRole === "customer")
+    if (user.role === "staff" && message.senderRole === "customer") {
       return content
+    }
     return `${describeSender(message)}: ${content}`
   }
 

@@ -29,8 +29,9 @@ export function usePageWindow<Item extends Identified>({
   const startIndex = getStartPageIndex(currentData)
   const needsNext = hasNextPage && requestedIndex === startIndex + pageCount
   const needsPrevious = startIndex > 0 && requestedIndex === startIndex - 1
-  if (requestedIndex !== undefined && !needsNext && !needsPrevious)
+  if (requestedIndex !== undefined && !needsNext && !needsPrevious) {
     setRequestedIndex(undefined)
+  }
 
   // An effect, since a page requested during a refresh would join it and be lost.
   const canFetch = !isFetching && !error

@@ -11,8 +11,9 @@ export function describeIssue(
   switch (issue.code) {
     case "too_small": {
       const minimum = Number(issue.minimum)
-      if (issue.origin === "string")
+      if (issue.origin === "string") {
         return t("validation.tooShort", { minimum })
+      }
       if (issue.origin === "array") return t("validation.tooFew", { minimum })
       return t("validation.tooLow")
     }

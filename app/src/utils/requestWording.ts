@@ -124,8 +124,9 @@ export function createRequestWording({
     details,
   }: Pick<RequestEvent, "kind" | "details">): string {
     const { start, outcome, amountCents } = details
-    if (kind === "visit_finished" && outcome)
+    if (kind === "visit_finished" && outcome) {
       return t(`visitOutcome.${outcome}`)
+    }
     // An absolute date, since "tomorrow" would be read against the event's own day.
     const time =
       start && `${format.formatDate(start)}, ${format.formatTime(start)}`

@@ -119,8 +119,9 @@ export function listTechnicianDays(
       .map(({ id, fullName }) => [id, fullName])
   )
   for (const appointment of agenda.appointments) {
-    if (hasDuration(clipToDate(appointment, date)))
+    if (hasDuration(clipToDate(appointment, date))) {
       namesById.set(appointment.technicianId, appointment.technicianName)
+    }
   }
   const firstNames = [...namesById.values()].map(getFirstName)
 

@@ -16,8 +16,9 @@ test("a touch outside the pad stays on the canvas", () => {
 
 test("an endless stroke stops at the limit that the server accepts", () => {
   let signature = startStroke([], [0, 0])
-  for (let index = 1; index <= LIMITS.maxSignaturePoints; index++)
+  for (let index = 1; index <= LIMITS.maxSignaturePoints; index++) {
     signature = extendStroke(signature, [(index % 2) * 100, 0])
+  }
   signature = startStroke(signature, [5, 5])
 
   expect(signatureSchema.parse(signature).flat()).toHaveLength(

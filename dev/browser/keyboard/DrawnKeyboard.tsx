@@ -33,8 +33,9 @@ function pressReturn(field: TextField) {
     bubbles: true,
     cancelable: true,
   })
-  if (field.dispatchEvent(event) && field instanceof HTMLTextAreaElement)
+  if (field.dispatchEvent(event) && field instanceof HTMLTextAreaElement) {
     insertText("\n")
+  }
 }
 
 interface DrawnKeyboardProps {
@@ -59,7 +60,7 @@ export function DrawnKeyboard({ field, height }: DrawnKeyboardProps) {
 
   function renderKey(key: string) {
     const command = commands[key]
-    if (command)
+    if (command) {
       return (
         <span
           key={key}
@@ -68,6 +69,7 @@ export function DrawnKeyboard({ field, height }: DrawnKeyboardProps) {
           onClick={command}
         />
       )
+    }
 
     const character = isShifted ? key.toUpperCase() : key
     function typeCharacter() {

@@ -33,8 +33,11 @@ function findScrollView(field: HTMLElement): HTMLElement | null {
 function findVisibleBottom(scrollView: HTMLElement): number {
   const { top, bottom, left, width } = scrollView.getBoundingClientRect()
   for (let y = bottom; y > top; y -= PROBE_STEP_PX) {
-    if (scrollView.contains(document.elementFromPoint(left + width / 2, y - 1)))
+    if (
+      scrollView.contains(document.elementFromPoint(left + width / 2, y - 1))
+    ) {
       return y
+    }
   }
   return bottom
 }

@@ -9,8 +9,9 @@ export function createCalendar(device: Device): DeviceCalendar {
 
   function assertAccess() {
     const status = device.getPermission("calendar")
-    if (status !== "granted")
+    if (status !== "granted") {
       throw new Error(`The calendar permission is ${status}`)
+    }
   }
 
   function readWritableCalendars() {

@@ -61,12 +61,13 @@ export function createFileStore(
       for (const { url } of await cache.keys()) {
         const path = decodeURIComponent(new URL(url).pathname.slice(1))
         const file = path.startsWith(`${directory}/`) && (await readFile(path))
-        if (file)
+        if (file) {
           files.push({
             path,
             bytes: file.blob.size,
             modifiedAtMs: file.modifiedAtMs,
           })
+        }
       }
       return files
     },

@@ -21,8 +21,9 @@ export function createNetwork({ isNetworkEnabled }: Device): Network {
   }
 
   function assertOnline() {
-    if (!isOnline.get())
+    if (!isOnline.get()) {
       throw new AxiosError("Network Error", AxiosError.ERR_NETWORK)
+    }
   }
 
   updateState()

@@ -46,8 +46,9 @@ async function compressPhoto(file: File): Promise<PickedPhoto> {
 
   for (const quality of JPEG_QUALITIES) {
     const blob = await canvas.convertToBlob({ type: "image/jpeg", quality })
-    if (blob.size <= LIMITS.maxPhotoBytes)
+    if (blob.size <= LIMITS.maxPhotoBytes) {
       return { uri: URL.createObjectURL(blob), width, height }
+    }
   }
   throw new Error(
     `${file.name} does not compress to ${LIMITS.maxPhotoBytes} bytes`

@@ -24,7 +24,8 @@ async function runAxe(options) {
 
 /** Resolves with one message for each serious or critical finding. `options` are those of `axe.run`. */
 export async function findAxeViolations(page, options = {}) {
-  if (!(await page.evaluate(() => "axe" in window)))
+  if (!(await page.evaluate(() => "axe" in window))) {
     await page.addScriptTag({ content: axe.source })
+  }
   return page.evaluate(runAxe, options)
 }

@@ -13,8 +13,9 @@ function findScrollContainer() {
   while (
     element.parentElement &&
     getComputedStyle(element).overflowY !== "auto"
-  )
+  ) {
     element = element.parentElement
+  }
   return element
 }
 
@@ -23,8 +24,9 @@ function listPageOffsets({ scrollTop, scrollHeight, clientHeight }) {
   const MIN_REMAINING_HEIGHT = 40
   const maxOffset = scrollHeight - clientHeight
   const offsets = [scrollTop]
-  while (maxOffset - offsets.at(-1) > MIN_REMAINING_HEIGHT)
+  while (maxOffset - offsets.at(-1) > MIN_REMAINING_HEIGHT) {
     offsets.push(Math.min(offsets.at(-1) + clientHeight, maxOffset))
+  }
   return offsets
 }
 

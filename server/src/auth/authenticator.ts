@@ -72,11 +72,12 @@ export function createAuthenticator(
         )
       }
       const actor = (await loadActors(claims.sub)).get(claims.sub)
-      if (!actor)
+      if (!actor) {
         throw new ApiError(
           "unauthenticated",
           "The access token's session has ended"
         )
+      }
       return actor
     },
   }

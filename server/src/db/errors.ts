@@ -28,8 +28,9 @@ export function isStatementRejection(error: unknown): boolean {
 /** True when a connection or a system call failed, so the outcome of a write is unknown. */
 export function isConnectionError(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) return error.severity === "FATAL"
-  if (error instanceof AggregateError)
+  if (error instanceof AggregateError) {
     return error.errors.every(isConnectionError)
+  }
   return (
     error instanceof Error &&
     ("syscall" in error || DRIVER_CONNECTION_MESSAGE.test(error.message))

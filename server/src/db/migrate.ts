@@ -29,8 +29,9 @@ export async function migrateDatabase(
       noLock: true,
       log: (message) => logger.debug(message),
     })
-    for (const { name } of migrations)
+    for (const { name } of migrations) {
       logger.info({ migration: name }, "migration applied")
+    }
   } finally {
     await client.end()
   }

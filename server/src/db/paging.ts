@@ -26,8 +26,9 @@ export function createPage<Item>(
   getSortKey: (item: Item) => SortKey
 ): Page<Item> {
   const lastItem = rows[limit - 1]
-  if (rows.length <= limit || lastItem === undefined)
+  if (rows.length <= limit || lastItem === undefined) {
     return createSinglePage(rows)
+  }
   return {
     items: rows.slice(0, limit),
     nextCursor: Buffer.from(JSON.stringify(getSortKey(lastItem))).toString(

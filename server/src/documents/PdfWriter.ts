@@ -176,8 +176,9 @@ export class PdfWriter {
 
     this.addSpace(COLUMN_GAP)
     this.ensureSpace(subtotals.length * BLOCK_GAP + totalHeight)
-    for (const subtotal of subtotals)
+    for (const subtotal of subtotals) {
       this.addRow(createCells(subtotal, "body"), LINE_GAP)
+    }
     this.addSpace(ROW_PADDING)
     this.ensureSpace(totalHeight)
     this.document

@@ -27,8 +27,9 @@ export function createFirm(
       ...getCountryDefaults(firm.country),
       emergencyPhone: firm.supportPhone,
     })
-    if (!isCreated)
+    if (!isCreated) {
       throw new ApiError("invalid_status", "This database already holds a firm")
+    }
 
     await setOwner(tx, ownerPhone, ownerName, now)
   })

@@ -24,7 +24,8 @@ export function requireRecord<Row>(
   record: Row | undefined,
   recordName: string
 ): Row {
-  if (record === undefined)
+  if (record === undefined) {
     throw new ApiError("not_found", `${recordName} not found`)
+  }
   return record
 }

@@ -7,11 +7,12 @@ import { ApiError } from "./ApiError"
 /** Maps any thrown value to what the caller may see, and logs the unexpected ones. */
 export function convertToApiError(error: unknown, logger: Logger): ApiError {
   if (error instanceof ApiError) return error
-  if (error instanceof URIError)
+  if (error instanceof URIError) {
     return new ApiError(
       "invalid_input",
       "The path has malformed percent-encoding"
     )
+  }
 
   logger.error({ err: error }, "call failed")
   return isTransientError(error)
@@ -31,8 +32,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       "request refused"
     )
 
-    if (details.retryAfter !== undefined)
+    if (details.retryAfter !== undefined) {
       response.set("Retry-After", String(details.retryAfter))
+    }
     response
       .status(ERROR_STATUS[code])
       .json({ code, message, ...details } satisfies ErrorBody)

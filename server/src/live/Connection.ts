@@ -49,9 +49,9 @@ export class Connection {
 
   sendSerializedFrame(json: string): void {
     // A dropped reader catches up after it reconnects.
-    if (this.socket.bufferedAmount > this.context.limits.maxSocketBufferBytes)
+    if (this.socket.bufferedAmount > this.context.limits.maxSocketBufferBytes) {
       this.socket.terminate()
-    else this.socket.send(json)
+    } else this.socket.send(json)
   }
 
   /** Closes the socket unless its token and session are still valid. */
@@ -105,9 +105,9 @@ export class Connection {
       await this.handleFrame(parseInput(clientFrameSchema, frame))
     } catch (error) {
       const apiError = convertToApiError(error, this.context.logger)
-      if (apiError.code === "unauthenticated")
+      if (apiError.code === "unauthenticated") {
         this.socket.close(getCloseCode(apiError))
-      else this.sendFrame(createErrorFrame(frame, apiError))
+      } else this.sendFrame(createErrorFrame(frame, apiError))
     } finally {
       this.queuedFrameCount -= 1
     }

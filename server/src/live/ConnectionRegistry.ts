@@ -16,8 +16,9 @@ export class ConnectionRegistry {
   delete(connection: Connection): void {
     const connections = this.connectionsByUserId.get(connection.user.id)
     connections?.delete(connection)
-    if (connections?.size === 0)
+    if (connections?.size === 0) {
       this.connectionsByUserId.delete(connection.user.id)
+    }
     this.staffConnections.delete(connection)
   }
 

@@ -48,8 +48,9 @@ export function createSocketServer(
         kind: "user",
         userId: id,
       }).length
-      if (socketCount >= limits.maxSocketsPerUser)
+      if (socketCount >= limits.maxSocketsPerUser) {
         socket.close(CLOSE_CODE_TRY_AGAIN_LATER)
+      }
       if (socket.readyState !== socket.OPEN) return
 
       const connection = new Connection(
@@ -75,8 +76,9 @@ export function createSocketServer(
     if (event.kind === "frame") {
       const json = JSON.stringify(event.frame)
       for (const connection of registry.listConnections(event.audience)) {
-        if (connection.id !== event.excludedConnectionId)
+        if (connection.id !== event.excludedConnectionId) {
           connection.sendSerializedFrame(json)
+        }
       }
     } else if (event.kind === "session_ended") {
       for (const connection of registry.listConnections({

@@ -10,7 +10,8 @@ export async function sweepPhotos({ db, clock }: ServerContext): Promise<void> {
   const createdBefore = subHours(clock.now(), UNATTACHED_LIFETIME_HOURS)
   await db.runTransaction(async (tx) => {
     const storageKeys = await deleteUnattachedPhotos(tx, createdBefore)
-    if (storageKeys.length > 0)
+    if (storageKeys.length > 0) {
       await enqueueJob(tx, "removePhotoFiles", { storageKeys })
+    }
   })
 }

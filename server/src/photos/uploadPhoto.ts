@@ -50,8 +50,9 @@ async function storePhoto(context: UserContext, file: Buffer): Promise<Photo> {
     bytes: contents.full.length,
   }
 
-  if (!(await insertPhoto(db, photo, actor.id, now)))
+  if (!(await insertPhoto(db, photo, actor.id, now))) {
     throw createDeletedUploaderError()
+  }
   try {
     await writePhotoFiles(photoDirectory, photo.storageKey, contents)
   } catch (error) {
@@ -98,8 +99,9 @@ function commitUpload(
     } else if (requestId) {
       await attachToRequest(context, tx, photoId, requestId)
     }
-    if (!(await updatePhotoClientId(tx, photoId, clientId)))
+    if (!(await updatePhotoClientId(tx, photoId, clientId))) {
       throw createDeletedUploaderError()
+    }
   })
 }
 

@@ -27,13 +27,15 @@ async function lockQuote(
   const repeatedCall = await findRepeatedCall(context, tx, request, clientId)
   const isRepeated =
     repeatedCall?.quoteId === quote.id && quote.status !== "sent"
-  if (repeatedCall && !isRepeated)
+  if (repeatedCall && !isRepeated) {
     throw createFieldError("clientId", "Already used for another action")
-  if (quote.status !== "sent" && !isRepeated)
+  }
+  if (quote.status !== "sent" && !isRepeated) {
     throw new ApiError(
       "quote_not_open",
       `The quote's status is ${quote.status}`
     )
+  }
   return { request, quote, isRepeated }
 }
 
@@ -47,11 +49,12 @@ export function acceptQuote(
   return db.runTransaction(async (tx) => {
     const { request, quote, isRepeated } = await lockQuote(context, tx, input)
     if (isRepeated) return quote
-    if (isQuoteExpired(quote, now.getTime()))
+    if (isQuoteExpired(quote, now.getTime())) {
       throw new ApiError(
         "quote_expired",
         `The quote was valid until ${quote.validUntil}`
       )
+    }
 
     await closeOpenQuote(tx, request.id, "accepted", { isAcceptedByPhone })
     await recordRequestChange(context, tx, request, {

@@ -26,8 +26,9 @@ function calculateTotals(
   { amountCents, lines }: QuoteInput["body"],
   firmVatBasisPoints: number
 ): QuoteTotals {
-  if (amountCents !== undefined)
+  if (amountCents !== undefined) {
     return splitGrossAmount(amountCents, firmVatBasisPoints)
+  }
 
   const totals = calculateQuoteTotals(lines)
   if (totals.amountCents < 1 || totals.amountCents > LIMITS.maxAmountCents) {
@@ -46,8 +47,9 @@ function prepareQuote(
   const today = formatFirmDate(now, firm.timeZone)
   const validUntil =
     body.validUntil ?? addDaysToDate(today, DEFAULT_QUOTE_VALIDITY_DAYS)
-  if (validUntil < today)
+  if (validUntil < today) {
     throw createFieldError("validUntil", `Expected ${today} or later`)
+  }
 
   return {
     ...calculateTotals(body, firm.vatBasisPoints),
@@ -74,8 +76,9 @@ export function sendQuote(
     const request = await lockRequest(tx, actor, input.params.id)
     const repeatedCall = await findRepeatedCall(context, tx, request, clientId)
     if (repeatedCall?.quoteId) return getQuote(tx, actor, repeatedCall.quoteId)
-    if (repeatedCall)
+    if (repeatedCall) {
       throw createFieldError("clientId", "Already used for another action")
+    }
     assertRequestOpen(request)
 
     const quote = prepareQuote(context, input)

@@ -45,7 +45,8 @@ export async function findRepeatedCall(
   clientId: string | undefined
 ): Promise<RequestEventDetails | undefined> {
   const event = await selectEventByClientId(tx, actor.id, clientId)
-  if (event && event.requestId !== request.id)
+  if (event && event.requestId !== request.id) {
     throw createFieldError("clientId", "Already used for another request")
+  }
   return event?.details
 }

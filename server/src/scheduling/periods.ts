@@ -49,7 +49,8 @@ export function parseStart(
   const start = parseFirmTime(input, firm.timeZone)
   const isUnchanged =
     currentStart !== undefined && Date.parse(currentStart) === start.getTime()
-  if (start < now && !isUnchanged)
+  if (start < now && !isUnchanged) {
     throw new ApiError("start_in_past", `start ${input} is in the past`)
+  }
   return start
 }

@@ -16,8 +16,9 @@ function convertSmtpError(error: {
   responseCode?: number
   code?: string
 }): DeliveryError {
-  if (error.responseCode)
+  if (error.responseCode) {
     return new DeliveryError(`mail_status_${error.responseCode}`)
+  }
   return new DeliveryError(
     error.code === "ETIMEDOUT" ? "mail_timeout" : "mail_unreachable"
   )

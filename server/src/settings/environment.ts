@@ -122,18 +122,21 @@ function checkCombinations(environment: Environment, context: z.RefinementCtx) {
   }
 
   for (const [setting, requiredSetting] of DEPENDENCIES) {
-    if (setting in environment && !(requiredSetting in environment))
+    if (setting in environment && !(requiredSetting in environment)) {
       addProblem(requiredSetting, `Required with ${setting}`)
+    }
   }
-  if ("SMS_GATEWAY_URL" in environment === "SMS_MAIL_TO" in environment)
+  if ("SMS_GATEWAY_URL" in environment === "SMS_MAIL_TO" in environment) {
     addProblem("SMS_GATEWAY_URL", "Set exactly one of this and SMS_MAIL_TO")
+  }
 
   const { HOST, TLS_CERT, TRUST_PROXY } = environment
-  if (HOST && !isLoopbackHost(HOST) && !TLS_CERT && !TRUST_PROXY)
+  if (HOST && !isLoopbackHost(HOST) && !TLS_CERT && !TRUST_PROXY) {
     addProblem(
       "HOST",
       "Expected a loopback address, unless TLS_CERT and TLS_KEY or TRUST_PROXY are set"
     )
+  }
 }
 
 /** Combinations are checked even when a single setting is invalid, so one start reports everything. */

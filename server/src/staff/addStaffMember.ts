@@ -20,11 +20,12 @@ export async function promoteToStaff(
   userId: string,
   clientId?: string
 ): Promise<void> {
-  if (await hasRequests(tx, userId))
+  if (await hasRequests(tx, userId)) {
     throw new ApiError(
       "phone_in_use",
       "phone belongs to a customer who has requests"
     )
+  }
 
   await grantStaffRole(tx, userId, clientId)
   await updateStaffFields(tx, userId, DEFAULT_DUTIES)
@@ -43,10 +44,12 @@ export function addStaffMember(
 
   return db.runTransaction(async (tx) => {
     const account = await upsertAccount(tx, phone, actor.language, now)
-    if (account.staffClientId === clientId)
+    if (account.staffClientId === clientId) {
       return getStaffMember(context, tx, account.id)
-    if (account.role === "staff")
+    }
+    if (account.role === "staff") {
       throw new ApiError("phone_in_use", "phone belongs to a staff member")
+    }
 
     await promoteToStaff(tx, account.id, clientId)
     await updateStaffFields(tx, account.id, fields)

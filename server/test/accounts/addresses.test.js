@@ -108,8 +108,9 @@ test("parallel calls with one clientId save one address", async () => {
 
 test("an address beyond the limit is refused", async () => {
   const customer = await createCustomer(server)
-  for (let count = 1; count < LIMITS.maxAddresses; count += 1)
+  for (let count = 1; count < LIMITS.maxAddresses; count += 1) {
     await createAddress(customer)
+  }
 
   const reply = await customer.send("createAddress", { body: OFFICE })
   expect(reply).toMatchObject({ status: 409, body: { code: "limit_reached" } })

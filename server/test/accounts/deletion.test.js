@@ -102,8 +102,9 @@ describe("after a customer's deletion", async () => {
       "listAddresses",
       "listThreads",
       "listAppointments",
-    ])
+    ]) {
       expect((await newCustomer.call(routeName)).items).toEqual([])
+    }
   })
 })
 

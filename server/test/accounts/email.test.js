@@ -75,10 +75,11 @@ describe("confirming an address", () => {
   test("five wrong codes lock the confirmation, and not the sign-in", async () => {
     const customer = await createUnconfirmedCustomer()
     const code = await receiveConfirmationCode(customer)
-    for (let attempt = 0; attempt < 5; attempt += 1)
+    for (let attempt = 0; attempt < 5; attempt += 1) {
       await customer.send("confirmEmail", {
         body: { code: createWrongCode(code) },
       })
+    }
 
     expect(
       (await customer.send("confirmEmail", { body: { code } })).status

@@ -78,8 +78,9 @@ test("foreign numbers share one cap, which leaves domestic ones alone", async ()
     "+33612345678",
     "+4915123456789",
     createPhoneNumber(),
-  ])
+  ]) {
     statuses.push((await requestCode(server, phone)).status)
+  }
 
   expect(statuses).toEqual([200, 200, 429, 200])
 })
@@ -89,8 +90,9 @@ test("failed sends count against no cap", async () => {
   const sendSms = vi
     .spyOn(server.context.smsSender, "sendSms")
     .mockRejectedValue(new Error("Gateway down"))
-  for (let attempt = 0; attempt < 5; attempt += 1)
+  for (let attempt = 0; attempt < 5; attempt += 1) {
     await requestCode(server, phone)
+  }
   sendSms.mockRestore()
 
   expect((await requestCode(server, phone)).status).toBe(200)
@@ -101,8 +103,9 @@ test("codes and counters hold no code, number or network address", async () => {
   const code = await receiveCode(server, phone)
 
   const storedText = (await listStoredRows()).flatMap(Object.values).join()
-  for (const value of [code, phone.slice(3), "127.0.0.1"])
+  for (const value of [code, phone.slice(3), "127.0.0.1"]) {
     expect(storedText).not.toContain(value)
+  }
 })
 
 test("the cleanup removes old codes and counters", async () => {

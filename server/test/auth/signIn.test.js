@@ -20,8 +20,9 @@ afterAll(peer.stop)
 
 async function submitWrongCodes(phone, code, attemptCount) {
   const replies = []
-  while (replies.length < attemptCount)
+  while (replies.length < attemptCount) {
     replies.push(await verifyCode(server, phone, createWrongCode(code)))
+  }
   return replies
 }
 

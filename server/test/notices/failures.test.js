@@ -29,8 +29,9 @@ beforeEach(async () => {
 })
 
 async function runEachMinute(minuteCount) {
-  for (let minute = 0; minute < minuteCount; minute++)
+  for (let minute = 0; minute < minuteCount; minute++) {
     await runDueNotices(server, 1)
+  }
 }
 
 async function listUndeliveredNotices() {

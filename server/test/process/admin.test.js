@@ -100,8 +100,9 @@ describe("create-firm", () => {
 test("sign-in-code signs a locked number in", async () => {
   const phone = createPhoneNumber()
   const wrongCode = createWrongCode(await receiveCode(server, phone))
-  for (let attempt = 0; attempt < 5; attempt += 1)
+  for (let attempt = 0; attempt < 5; attempt += 1) {
     await verifyCode(server, phone, wrongCode)
+  }
   const { stdout } = await runAdmin("sign-in-code", { phone }, { TOKEN_SECRET })
 
   const reply = await verifyCode(

@@ -236,6 +236,7 @@ test("the log is JSON without tokens, codes, secrets or personal data", async ()
     "anzibar",
     TOKEN_SECRET,
     GATEWAY_PASSWORD,
-  ])
+  ]) {
     expect(logText).not.toContain(value)
+  }
 })

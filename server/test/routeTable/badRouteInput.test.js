@@ -55,8 +55,9 @@ async function sendVariants(routeName, listValues) {
         status,
       })
       // An accepted write uses up the example's record.
-      if (status < 300 && routes[routeName].method !== "GET")
+      if (status < 300 && routes[routeName].method !== "GET") {
         call = await prepareCall(routeName)
+      }
     }
   }
   return results

@@ -52,8 +52,9 @@ export const FORGED_CURSORS = [
 
 function listNodePaths(node, path) {
   const variants = node.anyOf ?? node.oneOf
-  if (variants)
+  if (variants) {
     return variants.flatMap((variant) => listNodePaths(variant, path))
+  }
 
   const children = node.items
     ? [[0, node.items]]

@@ -60,8 +60,9 @@ describe("booking a slot", () => {
   test("gives one appointment and 49 conflicts when 50 customers race for one time", async () => {
     const technician = await createTechnician(server, owner)
     const offers = []
-    for (let index = 0; index < 50; index++)
+    for (let index = 0; index < 50; index++) {
       offers.push(await createOffer(technician))
+    }
 
     const replies = await Promise.all(
       offers.map(({ customer, slot }) =>

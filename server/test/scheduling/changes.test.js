@@ -279,8 +279,9 @@ describe("setting the request's status", () => {
     [["in_progress", "completed"], { status: "done", stage: "ended" }],
   ])("to %j leaves the visit as %j", async (statuses, expected) => {
     const { request, appointment } = await createBookedJob()
-    for (const status of statuses)
+    for (const status of statuses) {
       await setRequestStatus(owner, request, status)
+    }
     expect(await getAppointment(owner, appointment)).toMatchObject(expected)
   })
 })

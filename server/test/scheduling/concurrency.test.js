@@ -107,15 +107,18 @@ function assertConsistentStatus(request, previousStatus) {
   const hasLiveQuote = request.quotes.some(
     ({ status }) => status === "sent" || status === "accepted"
   )
-  if (["submitted", "quoted"].includes(request.status))
+  if (["submitted", "quoted"].includes(request.status)) {
     expect(request.status).toBe(hasLiveQuote ? "quoted" : "submitted")
-  if (["completed", "cancelled"].includes(previousStatus))
+  }
+  if (["completed", "cancelled"].includes(previousStatus)) {
     expect(request).toMatchObject({
       status: previousStatus,
       hasOpenOffer: false,
     })
-  if (previousStatus === "in_progress")
+  }
+  if (previousStatus === "in_progress") {
     expect(["in_progress", "completed"]).toContain(request.status)
+  }
 }
 
 test(

@@ -34,7 +34,7 @@ async function createThreeVisits() {
   const customer = await createCustomer(server)
   const technician = await createTechnician(server, owner)
   const visits = []
-  for (const day of [2, 3, 4])
+  for (const day of [2, 3, 4]) {
     visits.push(
       await bookVisit(
         technician,
@@ -42,6 +42,7 @@ async function createThreeVisits() {
         `2027-03-0${day}T09:00`
       )
     )
+  }
   return { customer, technician, visits, ids: listIds(visits) }
 }
 

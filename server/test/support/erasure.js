@@ -79,8 +79,9 @@ async function createMarkedRequest(server, customer, staff) {
     params: request,
     body: { text: MARKER },
   })
-  for (const user of [customer, staff])
+  for (const user of [customer, staff]) {
     await sendMarkedMessage(server, user, request.threadId)
+  }
   await acceptQuote(customer, await sendQuote(staff, request, QUOTE))
   return request
 }
@@ -136,8 +137,9 @@ export async function createMarkedCustomer(server, staff) {
   await uploadPhoto(customer)
 
   const supportThread = await customer.call("getSupportThread")
-  for (const user of [customer, staff])
+  for (const user of [customer, staff]) {
     await sendMarkedMessage(server, user, supportThread.id)
+  }
 
   const phonedInRequest = await createPhonedInRequest(staff, phone, {
     ...MARKED_REQUEST,
@@ -178,8 +180,9 @@ export async function listMatchingTables({ db }, pattern) {
     const rows = await db.query(
       `SELECT record::text AS text FROM ${tableName} record`
     )
-    if (rows.some(({ text }) => pattern.test(text)))
+    if (rows.some(({ text }) => pattern.test(text))) {
       matchingTables.push(relname)
+    }
   }
   return matchingTables
 }

@@ -6,8 +6,9 @@ export function getWaitingReason(request: RequestDetail) {
   const { status, nextStep, area, slots, appointments } = request
   if (!isOpenStatus(status) || nextStep === "complete_request") return null
   if (nextStep === "send_quote" || nextStep === "renew_quote") return "quote"
-  if (isWaitingForQuote(request) || nextStep === "answer_quote")
+  if (isWaitingForQuote(request) || nextStep === "answer_quote") {
     return "acceptance"
+  }
   if (status === "in_progress") return "returnVisit"
   if (slots.length > 0 || appointments.length > 0) return "newTimes"
   return area === "emergency_electrical" ? "emergency" : "firstTimes"

@@ -22,8 +22,9 @@ export function useCodeField(verifyCode: (code: string) => Promise<unknown>) {
   function changeCode(nextCode: string) {
     setCode(nextCode)
     clearError()
-    if (nextCode !== code && oneTimeCodeSchema.safeParse(nextCode).success)
+    if (nextCode !== code && oneTimeCodeSchema.safeParse(nextCode).success) {
       void runAction(nextCode)
+    }
   }
 
   return {

@@ -31,8 +31,9 @@ export function useAvailability(plan: PlannedVisit) {
       ...listBlockingVisits(day, plan.requestId),
     ])
     if (busySpans.length === 0) return t("availability.freeAllDay", { name })
-    if (busySpans.some(isWholeDay))
+    if (busySpans.some(isWholeDay)) {
       return t("availability.awayAllDay", { name })
+    }
     return t("availability.busyTimes", {
       name,
       times: busySpans.map(formatSpan).join(", "),

@@ -14,8 +14,9 @@ export function TimeChangeReason({ request }: { request: RequestDetail }) {
   if (
     event?.kind !== "slots_declined" &&
     event?.kind !== "visit_change_requested"
-  )
+  ) {
     return null
+  }
 
   const summary = t(
     event.kind === "slots_declined" ? "card.declined" : "card.changeRequested"

@@ -155,8 +155,9 @@ export function defineList<Name extends ListRouteName>(
     infiniteQueryOptions: { ...PAGING_OPTIONS, maxPages },
     async onQueryStarted(_args, { dispatch, queryFulfilled }) {
       const reply = await queryFulfilled.catch(() => undefined)
-      if (reply && hasDisjointPages(reply.data))
+      if (reply && hasDisjointPages(reply.data)) {
         dispatch(api.util.invalidateTags([tag]))
+      }
     },
   })
 }

@@ -41,8 +41,9 @@ export async function fetchLatestMessages(
   cached: MessagePage | undefined,
   fetchPage: FetchPage<Message>
 ): Promise<MessagePage> {
-  if (!cached || !canExtendRun(cached))
+  if (!cached || !canExtendRun(cached)) {
     return fetchPage({ limit: LIMITS.pageSize.max })
+  }
 
   let page = await fetchPage({})
   while (page.nextCursor) {

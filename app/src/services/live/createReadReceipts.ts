@@ -32,8 +32,9 @@ export function createReadReceipts(
 
   connection.subscribe((frame) => {
     // The server does not answer a receipt that changes nothing, but a later pong proves its delivery.
-    if (frame.type === "pong")
+    if (frame.type === "pong") {
       repeatedThreadIds.splice(0).forEach(unconfirmedSequences.remove)
+    }
     if (frame.type !== "message:read") return
     const isOwn = frame.readerRole === store.getState().session.user?.role
     const sequence = unconfirmedSequences.read(frame.threadId) ?? Infinity

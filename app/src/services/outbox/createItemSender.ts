@@ -89,8 +89,9 @@ export function createItemSender(
   function assertQueued({ clientId }: OutboxItem): void {
     if (
       store.getState().outbox.items.some((item) => item.clientId === clientId)
-    )
+    ) {
       return
+    }
     throw new ApiError({
       code: "not_found",
       message: `Outbox item ${clientId} was discarded`,

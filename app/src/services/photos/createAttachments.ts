@@ -94,8 +94,9 @@ export function createAttachments(
   /** Hands a delivered photo to the cache, so that its sender never downloads it. */
   async function moveToCache(photo: LocalPhoto): Promise<void> {
     const photoId = await uploads.get(photo.id)
-    if (photoId)
+    if (photoId) {
       await photoCache.adoptFile(photoId, getAttachmentPath(photo.id))
+    }
     await removePhoto(photo)
   }
 
@@ -103,8 +104,9 @@ export function createAttachments(
   async function removeUnusedFiles(): Promise<void> {
     for (const { path } of await files.listFiles(ATTACHMENT_DIRECTORY)) {
       const id = path.slice(ATTACHMENT_DIRECTORY.length + 1, -".jpg".length)
-      if (!isMentionedInAccountRecords(storage, id))
+      if (!isMentionedInAccountRecords(storage, id)) {
         await files.removeFile(path)
+      }
     }
   }
 

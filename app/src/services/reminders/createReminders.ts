@@ -118,8 +118,9 @@ export function createReminders(context: EngineContext) {
     const synced = await sync()
     const removed = await applyChange(() => {
       for (const reminder of storage.listReminders()) {
-        if (!reminder.isRemoving && isLeftover(reminder, Date.now()))
+        if (!reminder.isRemoving && isLeftover(reminder, Date.now())) {
           storage.saveChoice(reminder.appointmentId, false)
+        }
       }
     })
     return {
@@ -142,8 +143,9 @@ export function createReminders(context: EngineContext) {
     await applyChange(() => {
       // A plan that was running at the sign-out may have stored the settings again.
       storage.removeSettings()
-      for (const reminder of storage.listReminders())
+      for (const reminder of storage.listReminders()) {
         storage.saveReminder({ ...reminder, isRemoving: true })
+      }
     })
   }
 

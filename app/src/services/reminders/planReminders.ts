@@ -72,8 +72,9 @@ function belongsInCalendar(
 ): boolean {
   if (!appointment || appointment.status === "cancelled") return false
   const user = account?.user
-  if (user?.role === "staff" && user.id !== appointment.technicianId)
+  if (user?.role === "staff" && user.id !== appointment.technicianId) {
     return false
+  }
   if (isUpcomingVisit(appointment, nowMs)) return true
   return hasEvent && Date.parse(appointment.start) <= nowMs
 }
@@ -89,14 +90,16 @@ function wasDeletedByUser({ reminder, event }: Match, input: PlanInput) {
 
 function planRemovals(matches: Match[], input: PlanInput): Step[] {
   return matches.flatMap(({ reminder, event }): Step[] => {
-    if (event)
+    if (event) {
       return [{ kind: "delete", reminder: { ...reminder, eventId: event.id } }]
+    }
 
     // A missing calendar can return with its events, so the record stays until the visit's end.
     const isExpired =
       input.calendarIds !== null && Date.parse(reminder.end) <= input.nowMs
-    if (isReadable(reminder, input) || isExpired)
+    if (isReadable(reminder, input) || isExpired) {
       return [{ kind: "removeRecord", reminder }]
+    }
     if (reminder.isRemoving) return []
     return [{ kind: "saveRecord", reminder: { ...reminder, isRemoving: true } }]
   })
@@ -174,12 +177,15 @@ function planAppointment(
   if (
     appointment !== undefined &&
     !belongsInCalendar(appointment, current !== undefined, input)
-  )
+  ) {
     return planRelease(null)
-  if (!isReminderEnabled(settings, appointmentId))
+  }
+  if (!isReminderEnabled(settings, appointmentId)) {
     return planRemovals(matches, input)
-  if (!current && matches.some((match) => wasDeletedByUser(match, input)))
+  }
+  if (!current && matches.some((match) => wasDeletedByUser(match, input))) {
     return planRelease(false)
+  }
 
   const content =
     appointment && account

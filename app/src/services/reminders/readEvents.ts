@@ -31,14 +31,21 @@ export async function readEvents(
   const events: CalendarEvent[] = []
   const writtenIds = new Set<string>()
   for (const reminder of reminders) {
-    if (reminder.calendarId === settings.calendarId)
+    if (reminder.calendarId === settings.calendarId) {
       writtenIds.add(reminder.appointmentId)
-    if (!isArchived(reminder, settings))
+    }
+    if (!isArchived(reminder, settings)) {
       events.push(...(await findCandidates(reminder)))
+    }
   }
   for (const [id, appointment] of appointments) {
-    if (!appointment || writtenIds.has(id) || !isReminderEnabled(settings, id))
+    if (
+      !appointment ||
+      writtenIds.has(id) ||
+      !isReminderEnabled(settings, id)
+    ) {
       continue
+    }
     const { start, end } = appointment
     events.push(...(await listEvents(settings.calendarId, start, end)))
   }

@@ -44,8 +44,9 @@ export function selectEventCalendar(
 export function selectReminderIssue(state: RootState): ReminderIssue | null {
   const { isDenied, calendars, settings, hasFailed } = state.reminders
   if (isDenied) return "accessDenied"
-  if (calendars && !selectReminderCalendar(state))
+  if (calendars && !selectReminderCalendar(state)) {
     return settings.calendarId === null ? "calendarUnchosen" : "calendarMissing"
+  }
   return hasFailed ? "writeFailed" : null
 }
 

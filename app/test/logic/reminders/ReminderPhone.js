@@ -72,8 +72,9 @@ export class ReminderPhone {
             if (
               !process.isAlive &&
               !["getItem", "listKeys"].includes(methodName)
-            )
+            ) {
               throw new Error("The process has ended")
+            }
             return this.interceptCall(methodName, () =>
               port[methodName](...parameters)
             )
@@ -183,8 +184,9 @@ export class ReminderPhone {
   /** Makes each call of `failingMethodName` throw. Without one, all calls work again. */
   setFailingMethod(failingMethodName) {
     this.interceptCall = (methodName, send) => {
-      if (methodName === failingMethodName)
+      if (methodName === failingMethodName) {
         throw new Error(`${methodName} failed`)
+      }
       return send()
     }
   }

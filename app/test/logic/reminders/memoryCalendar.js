@@ -4,8 +4,9 @@ export function createMemoryCalendar() {
 
   function assertAccess(calendarId) {
     if (calendar.permission !== "granted") throw new Error("No calendar access")
-    if (calendarId && !calendar.calendarIds.includes(calendarId))
+    if (calendarId && !calendar.calendarIds.includes(calendarId)) {
       throw new Error(`No writable calendar has id ${calendarId}`)
+    }
   }
 
   /** A calendar that is left out of `calendarIds` hides its events until it returns. */
@@ -46,8 +47,9 @@ export function createMemoryCalendar() {
       },
       async updateEvent(id, draft) {
         const event = await calendar.port.findEvent(id)
-        if (event?.calendarId !== draft.calendarId)
+        if (event?.calendarId !== draft.calendarId) {
           throw new Error(`Calendar ${draft.calendarId} has no event ${id}`)
+        }
         calendar.events = calendar.events.with(calendar.events.indexOf(event), {
           ...draft,
           id,

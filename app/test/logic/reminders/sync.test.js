@@ -53,8 +53,9 @@ describe("a reminder's event", () => {
   test("has the support number once after repeated syncs and moves", async () => {
     const visit = await phone.addReminder()
 
-    for (const hourOffset of [30, 30, 48, 24])
+    for (const hourOffset of [30, 30, 48, 24]) {
       await phone.changeVisit(visit, getVisitTimes(hourOffset))
+    }
     await phone.chooseCalendar("work")
 
     expect(phone.events).toMatchObject([{ notes: NOTES }])

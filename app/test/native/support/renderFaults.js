@@ -36,8 +36,9 @@ function canOverflowRow(node) {
     width ||
     maxWidth ||
     children.length <= MAX_RIGID_TEXT_LENGTH
-  )
+  ) {
     return false
+  }
   const { flexDirection, flexWrap } = getStyle(listHostAncestors(node)[0])
   return flexDirection === "row" && flexWrap !== "wrap"
 }

@@ -26,11 +26,12 @@ export async function addAddress(
   if (firstResult) return firstResult
 
   const addressCount = (await selectAddresses(tx, userId)).length
-  if (addressCount >= LIMITS.maxAddresses)
+  if (addressCount >= LIMITS.maxAddresses) {
     throw new ApiError(
       "limit_reached",
       `An account holds at most ${LIMITS.maxAddresses} addresses`
     )
+  }
   if (address.isDefault) await clearDefaultAddress(tx, userId)
 
   publishAccountChange(tx, userId)

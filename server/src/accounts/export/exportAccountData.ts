@@ -11,13 +11,15 @@ import { selectConversations, selectRequestIds } from "./queries"
 
 async function collectRoleData(context: UserContext) {
   const { db, actor } = context
-  if (actor.role === "staff")
+  if (actor.role === "staff") {
     return { staffMember: await getStaffMember(context, db, actor.id) }
+  }
 
   // One at a time, so that a long history never takes the whole connection pool.
   const requests: RequestDetail[] = []
-  for (const { id } of await selectRequestIds(db, actor.id))
+  for (const { id } of await selectRequestIds(db, actor.id)) {
     requests.push(await getRequest(context, id))
+  }
   return { requests, conversations: await selectConversations(db, actor.id) }
 }
 

@@ -14,8 +14,9 @@ import { updateUser } from "./queries"
 import { getProfile, lockProfile } from "./readProfile"
 
 function createEmailSubject({ id, email }: User): CodeSubject {
-  if (!email)
+  if (!email) {
     throw new ApiError("invalid_status", "The account has no e-mail address")
+  }
   return { ownerId: id, recipient: email }
 }
 
@@ -24,11 +25,12 @@ export async function sendEmailCode(
 ): Promise<CodeReceipt> {
   const { actor, firm } = context
   const user = await getProfile(context)
-  if (user.isEmailConfirmed)
+  if (user.isEmailConfirmed) {
     throw new ApiError(
       "invalid_status",
       "The e-mail address is already confirmed"
     )
+  }
   const subject = createEmailSubject(user)
   const mailSender = requireMailSender(context)
 
@@ -62,8 +64,9 @@ export async function confirmEmail(
         ...(await lockProfile(tx, profile.id)),
         isEmailConfirmed: true,
       }
-      if (user.email !== profile.email)
+      if (user.email !== profile.email) {
         throw new ApiError("stale_update", "The e-mail address has changed")
+      }
       await updateUser(tx, user)
       publishAccountChange(tx, user.id)
       return user

@@ -22,8 +22,9 @@ export function updateProfile(
     await updateUser(tx, user)
 
     publishAccountChange(tx, user.id)
-    if (user.role === "staff" && user.fullName !== previous.fullName)
+    if (user.role === "staff" && user.fullName !== previous.fullName) {
       publishStaffChange(tx)
+    }
     return user
   })
 }

@@ -15,8 +15,9 @@ interface CodeMessageFields {
 }
 
 export function requireMailSender({ mailSender }: ServerContext): MailSender {
-  if (!mailSender)
+  if (!mailSender) {
     throw new ApiError("delivery_failed", "No mail server is configured")
+  }
   return mailSender
 }
 

@@ -56,10 +56,12 @@ export async function redeemCode<Result>(
     if (!state) throw createExpiredError()
     assertNotLocked(state, now)
     // Returned rather than thrown, because the count of wrong attempts must commit.
-    if (!state.codeHash || !timingSafeEqual(state.codeHash, codeHash))
+    if (!state.codeHash || !timingSafeEqual(state.codeHash, codeHash)) {
       return recordWrongAttempt(tx, key, state, now)
-    if (!state.expiresAt || !isAfter(state.expiresAt, now))
+    }
+    if (!state.expiresAt || !isAfter(state.expiresAt, now)) {
       throw createExpiredError()
+    }
 
     await deleteCodeState(tx, key)
     return onRedeemed(tx)

@@ -23,6 +23,7 @@ export function createRetryError(
 }
 
 export function assertNotLocked({ lockedUntil }: CodeState, now: Date): void {
-  if (lockedUntil && isAfter(lockedUntil, now))
+  if (lockedUntil && isAfter(lockedUntil, now)) {
     throw createRetryError("sign_in_locked", lockedUntil, now)
+  }
 }

@@ -59,14 +59,16 @@ export function reserveSend(
   return db.runTransaction(async (tx) => {
     const state = await upsertCodeState(tx, key, now)
     assertNotLocked(state, now)
-    if (isAfter(state.resendAt, now))
+    if (isAfter(state.resendAt, now)) {
       throw createRetryError("resend_too_soon", state.resendAt, now)
+    }
 
     for (const quota of quotas) {
       const windowEnd = addSeconds(now, quota.windowSeconds)
       const counter = await incrementSendCounter(tx, quota.key, now, windowEnd)
-      if (counter.sendCount > quota.maxCount)
+      if (counter.sendCount > quota.maxCount) {
         throw createRetryError("rate_limited", counter.expiresAt, now)
+      }
     }
     await updateResendTime(tx, key, addSeconds(now, RESEND_DELAY_SECONDS))
     return { resendAfter: RESEND_DELAY_SECONDS }

@@ -42,6 +42,7 @@ export async function signOut(
     db,
     hashRefreshToken(body.refreshToken)
   )
-  if (session && !session.endReason)
+  if (session && !session.endReason) {
     await revokeSession(db, session.userId, session.id)
+  }
 }

@@ -79,8 +79,9 @@ export function composeNoticeMail(firm: FirmRecord, delivery: Delivery): Mail {
     { style: "body", text: body },
     { style: "callout", text: action },
   ]
-  if (!TEMPLATE_RULES[content.template].isMandatory)
+  if (!TEMPLATE_RULES[content.template].isMandatory) {
     blocks.push({ style: "footnote", text: t("toggleFootnote") })
+  }
 
   const subject = content.requestNumber
     ? t("requestSubject", { heading, number: content.requestNumber })

@@ -91,8 +91,9 @@ export async function sendNotice(
     canSendMail: mailSender !== undefined,
   })
   if (decision.action === "discard") return removeNotice(context, notice)
-  if (decision.action === "postpone")
+  if (decision.action === "postpone") {
     return updateDueTime(db, noticeId, decision.dueAt)
+  }
 
   try {
     await deliverMessage(context, firm, decision.delivery)

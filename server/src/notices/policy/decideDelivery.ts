@@ -72,16 +72,19 @@ export function decideDelivery(
   const { recipient } = facts
   const content = deriveContent(notice, facts, now)
   if (!recipient || !content) return { action: "discard" }
-  if (!recipient.pushEnabled && !TEMPLATE_RULES[content.template].isMandatory)
+  if (!recipient.pushEnabled && !TEMPLATE_RULES[content.template].isMandatory) {
     return { action: "discard" }
+  }
   // It stays visible to staff until a recheck finds it obsolete.
-  if (notice.isAbandoned)
+  if (notice.isAbandoned) {
     return { action: "postpone", dueAt: addHours(now, ABANDONED_RECHECK_HOURS) }
+  }
 
   const isTimeCritical = isContentTimeCritical(content, notice, facts, now)
   const quietHoursEnd = getQuietHoursEnd(now, timeZone)
-  if (quietHoursEnd && !isTimeCritical)
+  if (quietHoursEnd && !isTimeCritical) {
     return { action: "postpone", dueAt: quietHoursEnd }
+  }
 
   const isMailRefused = PERMANENT_MAIL_ERROR.test(notice.errorCode ?? "")
   const email = canSendMail ? recipient.confirmedEmail : null

@@ -39,10 +39,12 @@ function describeCancellation(
 
 function describeVisitChange(state: NoticeState): ContentResult {
   const { visit, previousStart, now } = state
-  if (visit?.cancelCause === "staff")
+  if (visit?.cancelCause === "staff") {
     return describeCancellation("visitCancelled", state)
-  if (visit?.cancelCause === "no_access")
+  }
+  if (visit?.cancelCause === "no_access") {
     return describeCancellation("visitNoAccess", state)
+  }
   if (!visit || !isPending(visit, now)) return undefined
 
   if (previousStart) return { template: "visitMoved", time: visit.start }
@@ -54,12 +56,14 @@ function describeVisitChange(state: NoticeState): ContentResult {
 function describeAssignmentChange(state: NoticeState): ContentResult {
   const { visit, staffId, previousStart, now } = state
   if (!visit) return describeCancellation("assignmentCancelled", state)
-  if (visit.technicianId !== staffId)
+  if (visit.technicianId !== staffId) {
     return describeCancellation("assignmentRemoved", state)
+  }
 
   const isClosedEarly = visit.status === "done" && isAfter(visit.start, now)
-  if (visit.status === "cancelled" || isClosedEarly)
+  if (visit.status === "cancelled" || isClosedEarly) {
     return describeCancellation("assignmentCancelled", state)
+  }
   if (!isPending(visit, now)) return undefined
   return {
     template: previousStart ? "assignmentMoved" : "assignmentAdded",
@@ -73,8 +77,9 @@ function describeReminder({ visit, now }: NoticeState): ContentResult {
 }
 
 function describeOnWay({ visit, now }: NoticeState): ContentResult {
-  if (!visit?.estimatedArrival || isAfter(now, visit.estimatedArrival))
+  if (!visit?.estimatedArrival || isAfter(now, visit.estimatedArrival)) {
     return undefined
+  }
   return {
     template: "onWay",
     time: visit.estimatedArrival,

@@ -65,8 +65,9 @@ function planAssignment({ details }: NoticeTrigger): NoticeDraft[] {
     previousTechnicianId = technicianId,
     previousStart,
   } = details
-  if (technicianId === previousTechnicianId)
+  if (technicianId === previousTechnicianId) {
     return [{ kind, staffId: technicianId, previousStart }]
+  }
   return [
     { kind, staffId: technicianId },
     { kind, staffId: previousTechnicianId, previousStart },

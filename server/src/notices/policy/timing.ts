@@ -31,8 +31,9 @@ export function getQuietHoursEnd(
   const today = formatFirmDate(now, timeZone)
   const dayStart = convertWallTime(`${today}T${DAYTIME.start}`, timeZone)
   if (now < dayStart) return dayStart
-  if (now < convertWallTime(`${today}T${DAYTIME.end}`, timeZone))
+  if (now < convertWallTime(`${today}T${DAYTIME.end}`, timeZone)) {
     return undefined
+  }
   return convertWallTime(
     `${addDaysToDate(today, 1)}T${DAYTIME.start}`,
     timeZone

@@ -26,11 +26,12 @@ function normalizeWindows(
   return windows.map((window, index) => {
     const start = parseFirmTime(window.start, timeZone)
     const end = parseFirmTime(window.end, timeZone)
-    if (end <= start)
+    if (end <= start) {
       throw createFieldError(
         `preferredWindows.${index}.end`,
         "end must be after start"
       )
+    }
     return {
       start: formatFirmTime(start, timeZone),
       end: formatFirmTime(end, timeZone),
@@ -78,11 +79,12 @@ export async function storeRequest(
     takenById: takenBy?.id,
     clientId: input.clientId,
   })
-  if (!inserted)
+  if (!inserted) {
     throw new ApiError(
       "address_not_found",
       "addressId is not a saved address of the customer"
     )
+  }
 
   return mapDetail(
     {

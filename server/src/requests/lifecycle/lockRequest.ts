@@ -21,9 +21,10 @@ export async function lockRequest(
 }
 
 export function assertRequestOpen({ status }: LockedRequest): void {
-  if (!isOpenStatus(status))
+  if (!isOpenStatus(status)) {
     throw new ApiError(
       "invalid_status",
       `The request's status ${status} is final`
     )
+  }
 }

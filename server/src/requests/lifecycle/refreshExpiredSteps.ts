@@ -9,7 +9,8 @@ export function refreshExpiredSteps({
 }: ServerContext): Promise<void> {
   return db.runTransaction(async (tx) => {
     const now = clock.now()
-    for (const { requestId } of await selectExpiredStepsForUpdate(tx, now))
+    for (const { requestId } of await selectExpiredStepsForUpdate(tx, now)) {
       await refreshRequest(tx, requestId, now)
+    }
   })
 }

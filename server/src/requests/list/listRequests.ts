@@ -37,10 +37,12 @@ const cursorSchema = z.tuple([
 
 /** Starts below the priorities that `query` rules out, so that no scan steps over them. */
 function getFirstPageKey({ status, area }: ListQuery): SortKey {
-  if (!listFilterStatuses(status).some(isOpenStatus))
+  if (!listFilterStatuses(status).some(isOpenStatus)) {
     return [PRIORITY.normal, MAX_REQUEST_NUMBER]
-  if (area && area !== "emergency_electrical")
+  }
+  if (area && area !== "emergency_electrical") {
     return [PRIORITY.urgent, MAX_REQUEST_NUMBER]
+  }
   return [PRIORITY.emergency, MAX_REQUEST_NUMBER]
 }
 
@@ -60,8 +62,9 @@ async function searchInbox(db: Queryable, criteria: ListCriteria) {
 
 function selectRows({ db, actor }: UserContext, criteria: ListCriteria) {
   const { filter, area, searchPatterns } = criteria
-  if (actor.role === "customer")
+  if (actor.role === "customer") {
     return selectCustomerRequests(db, actor.id, criteria)
+  }
   if (searchPatterns.length > 0) return searchInbox(db, criteria)
   if (filter === "needs_us") return scanRequests(db, criteria)
   if (filter === "open" && !area) return selectOpenRequests(db, criteria)

@@ -19,8 +19,9 @@ function normalizeWord(word: string): string {
 
 function listSearchTerms(searchQuery: string, country: CountryCode): string[] {
   const phone = parsePhone(searchQuery, country)
-  if (!phone)
+  if (!phone) {
     return splitSearchWords(searchQuery.replace("# ", "#")).map(normalizeWord)
+  }
 
   // Typed digits are kept where they match too, since they may be a request's number.
   const digits = extractDigits(searchQuery)

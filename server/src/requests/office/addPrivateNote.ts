@@ -11,11 +11,12 @@ export function addPrivateNote(
 ): Promise<PrivateNote> {
   return db.runTransaction(async (tx) => {
     const { id: requestId, isErased } = await lockRequest(tx, actor, params.id)
-    if (isErased)
+    if (isErased) {
       throw new ApiError(
         "invalid_status",
         "The job of a deleted customer takes no notes"
       )
+    }
 
     tx.publish({
       kind: "frame",

@@ -9,7 +9,8 @@ export function markRequestSeen(
 ): Promise<void> {
   return context.db.runTransaction(async (tx) => {
     const request = await lockRequest(tx, context.actor, params.id)
-    if (!request.isSeen)
+    if (!request.isSeen) {
       await recordRequestChange(context, tx, request, { kind: "request_seen" })
+    }
   })
 }

@@ -11,8 +11,9 @@ import {
 } from "./queries"
 
 function assertCustomerRole({ role }: { role: Role }) {
-  if (role !== "customer")
+  if (role !== "customer") {
     throw new ApiError("phone_in_use", "phone belongs to a staff account")
+  }
 }
 
 export async function lookUpCustomer(

@@ -52,13 +52,15 @@ export async function correctCustomerPhone(
       "Request"
     )
     const request = await lockRequest(tx, context.actor, params.id)
-    if (request.customerId !== customer.id)
+    if (request.customerId !== customer.id) {
       throw new ApiError(
         "stale_update",
         "The request moved to another customer"
       )
-    if (request.isErased)
+    }
+    if (request.isErased) {
       throw new ApiError("invalid_status", "The request's customer was deleted")
+    }
     if (customer.phone === body.phone) return
     if (customer.hasSignedIn) {
       throw new ApiError(

@@ -30,8 +30,9 @@ export async function findRepeatedBooking(
 ): Promise<Appointment | undefined> {
   const details = await findRepeatedCall(context, tx, request, clientId)
   if (!details) return undefined
-  if (!details.appointmentId)
+  if (!details.appointmentId) {
     throw createFieldError("clientId", "Already used for another action")
+  }
   return getAppointment(context, tx, details.appointmentId)
 }
 

@@ -28,14 +28,16 @@ export async function lockAppointment(
 }
 
 export function assertConfirmed({ status }: AppointmentState): void {
-  if (status !== "confirmed")
+  if (status !== "confirmed") {
     throw new ApiError(
       "invalid_status",
       `The appointment's status is ${status}`
     )
+  }
 }
 
 export function assertNotStarted({ stage }: AppointmentState): void {
-  if (stage === "started")
+  if (stage === "started") {
     throw new ApiError("invalid_status", "The appointment's stage is started")
+  }
 }

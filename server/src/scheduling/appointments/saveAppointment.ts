@@ -73,8 +73,9 @@ export async function saveAppointment(
   const current = await updateAppointment(tx, { ...previous, ...changes }, now)
 
   const hasNewPeriod = changes.start !== undefined
-  if (hasNewPeriod || current.status !== previous.status)
+  if (hasNewPeriod || current.status !== previous.status) {
     await refreshOverlappingOffers(tx, previous, now)
+  }
   if (hasNewPeriod) await refreshOverlappingOffers(tx, current, now)
   return getVisitDetails(context, current)
 }

@@ -10,8 +10,9 @@ export async function assertTechnicianFree(
   requestId: string
 ): Promise<void> {
   const availability = await selectAvailability(tx, period, requestId)
-  if (!availability)
+  if (!availability) {
     throw createFieldError("technicianId", "Expected the id of a staff member")
+  }
   if (!availability.isFree) {
     throw new ApiError(
       "technician_unavailable",

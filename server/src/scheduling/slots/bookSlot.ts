@@ -31,8 +31,9 @@ export function bookSlot(
     )
     if (repeatedBooking) return repeatedBooking
 
-    if (!isAvailable || !request.hasOpenOffer)
+    if (!isAvailable || !request.hasOpenOffer) {
       throw new ApiError("slot_unavailable", "Slot no longer available")
+    }
     await assertSchedulable(tx, request)
 
     const booking = { ...period, slotId: params.id, clientId: body.clientId }

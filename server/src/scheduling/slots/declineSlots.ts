@@ -15,14 +15,16 @@ export function declineSlots(
   return changeSchedule(context, async (tx) => {
     const request = await lockRequest(tx, context.actor, params.id)
     if (await findRepeatedCall(context, tx, request, body.clientId)) return
-    if (!request.hasOpenOffer)
+    if (!request.hasOpenOffer) {
       throw new ApiError("invalid_status", "The request has no open offer")
+    }
 
     await closeOffer(tx, request.id)
     await markSlotsDeclined(tx, request.id)
     const visit = await selectConfirmedAppointment(tx, request.id)
-    if (visit)
+    if (visit) {
       await saveAppointment(context, tx, visit, { isChangeRequested: true })
+    }
     await recordRequestChange(context, tx, request, {
       kind: "slots_declined",
       ...body,

@@ -20,8 +20,9 @@ export function offerSlots(
 ): Promise<Page<Slot>> {
   return changeSchedule(context, async (tx) => {
     const request = await lockRequest(tx, context.actor, params.id)
-    if (await findRepeatedCall(context, tx, request, body.clientId))
+    if (await findRepeatedCall(context, tx, request, body.clientId)) {
       return listSlots(context, tx, request.id)
+    }
 
     const periods = body.slots.map(
       ({ start, durationMin, technicianId = context.actor.id }) => ({
@@ -32,8 +33,9 @@ export function offerSlots(
     await assertSchedulable(tx, request)
     const appointment = await selectConfirmedAppointment(tx, request.id)
     if (appointment) assertNotStarted(appointment)
-    for (const period of periods)
+    for (const period of periods) {
       await assertTechnicianFree(tx, period, request.id)
+    }
 
     await replaceOffer(tx, request.id, periods)
     const offer = await listSlots(context, tx, request.id)

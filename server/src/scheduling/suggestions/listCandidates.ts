@@ -135,8 +135,9 @@ function listWorkingIntervals(
       startMs + durationMs <= workEndMs;
       startMs += stepMin * millisecondsInMinute
     ) {
-      if (startMs >= earliestStartMs)
+      if (startMs >= earliestStartMs) {
         intervals.push({ startMs, endMs: startMs + durationMs })
+      }
     }
   }
   return intervals

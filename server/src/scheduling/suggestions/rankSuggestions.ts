@@ -113,10 +113,12 @@ function computeCost(
   if (!candidate.isPreferred) cost += penalties.outsidePreferredWindows
   if (!candidate.isSameTown) cost += penalties.otherTown
   for (const other of chosen) {
-    if (chosen.length < BEST_COUNT && other.date === candidate.date)
+    if (chosen.length < BEST_COUNT && other.date === candidate.date) {
       cost += penalties.repeatedDate
-    if (getDayPart(other) === getDayPart(candidate))
+    }
+    if (getDayPart(other) === getDayPart(candidate)) {
       cost += penalties.repeatedDayPart
+    }
   }
   return cost
 }

@@ -46,8 +46,9 @@ export async function finishVisit(
       `The visit already finished with outcome ${appointment.outcome}`
     )
   }
-  if (action.request.isErased)
+  if (action.request.isErased) {
     throw new ApiError("invalid_status", "The request's customer is deleted")
+  }
 
   await startVisit(action)
   const request: LockedRequest =

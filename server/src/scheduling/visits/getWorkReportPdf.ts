@@ -130,8 +130,9 @@ export async function getWorkReportPdf(
     writer.addFacts(listFacts(context, appointment))
     writer.addSection(t("workDone"), report.workDone)
     writer.addSection(t("parts"), report.parts)
-    if (report.signature)
+    if (report.signature) {
       addSignature(writer, t("signature"), report.signature, customerName)
+    }
     if (images.length > 0) addPhotos(writer, t("photos"), images)
   })
   return {

@@ -105,8 +105,9 @@ export function updateVisit(
       locked.request,
       body.clientId
     )
-    if (!repeatedCall)
+    if (!repeatedCall) {
       await applyUpdate({ ...locked, context, tx, occurredAt }, body)
+    }
     return getAppointment(context, tx, params.id)
   })
 }

@@ -40,8 +40,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<"EditProfile">) {
     form.handleSubmit(async (body) => {
       const savedUser = await updateMe({ body }).unwrap()
       form.reset(toContactInput(savedUser))
-      if (savedUser.email && savedUser.email !== user.email)
+      if (savedUser.email && savedUser.email !== user.email) {
         return emailCode.sendCode()
+      }
       showToast({ title: t("details.saved") })
       allowLeaving()
       navigation.goBack()

@@ -14,8 +14,9 @@ export function BookAppointmentScreen({
   const query = useGetRequestQuery({ params: { id: route.params.requestId } })
   const request = query.currentData
 
-  if (request && !isGoneError(query.error))
+  if (request && !isGoneError(query.error)) {
     return <BookingForm key={request.id} request={request} />
+  }
   return (
     <ScrollScreen
       header={<Header title={t("book.title")} />}

@@ -23,8 +23,9 @@ export function BookingConfirmedScreen({
     if (hasEnded && isFocused) navigation.goBack()
   }, [hasEnded, isFocused, navigation])
 
-  if (appointment)
+  if (appointment) {
     return <Confirmation appointment={appointment} onDone={navigation.goBack} />
+  }
   return (
     <Screen>
       <Header title={t("card.label")} />

@@ -47,8 +47,9 @@ export function isAddressRemoved(
 
 function resolveAddress(draft: RequestDraft, addresses: Address[] | undefined) {
   const { isNewAddress, address, addressId } = draft
-  if (!isNewAddress)
+  if (!isNewAddress) {
     return isAddressRemoved(addressId, addresses) ? {} : { addressId }
+  }
   const savedAddress = findEqualAddress(address, addresses)
   return savedAddress ? { addressId: savedAddress.id } : { address }
 }

@@ -63,11 +63,12 @@ export function AgendaScreen() {
 
   function getMarker(markedDate: string): DayMarker | undefined {
     const conflictCount = countOnDate(conflicts, markedDate)
-    if (conflictCount > 0)
+    if (conflictCount > 0) {
       return {
         label: t("day.clashCount", { count: conflictCount }),
         isAlert: true,
       }
+    }
     const count = countOnDate(entries, markedDate)
     return count > 0
       ? { label: t("day.visitCount", { count }), isAlert: false }
@@ -80,7 +81,7 @@ export function AgendaScreen() {
       getVisitEntry,
       nowMin: date === today ? toMinuteOfDay(getClockTime(now)) : null,
     }
-    if (view === "mine")
+    if (view === "mine") {
       return (
         <MyDay
           {...getDayEntries(agenda, user.id, date)}
@@ -88,6 +89,7 @@ export function AgendaScreen() {
           onShowTeam={() => setChosenView("team")}
         />
       )
+    }
     if (days.length > 0) return <TeamTimeline days={days} {...dayProps} />
     return (
       <EmptyState

@@ -76,8 +76,9 @@ export function usePhonedInForm() {
         callback({ name, values }) {
           if (name === "phone") setPhone(parsePhone(values.phone))
           // An address typed before the caller is recognized must not give way to a saved one.
-          if (name === "address.line" && values.address.line !== "")
+          if (name === "address.line" && values.address.line !== "") {
             chooseAddressId(null)
+          }
         },
       }),
     [subscribe]

@@ -12,8 +12,9 @@ export function SendQuoteScreen({ route }: ScreenProps<"SendQuote">) {
   const firm = useFirm()
   const query = useGetRequestQuery({ params: { id: route.params.requestId } })
 
-  if (query.currentData && firm)
+  if (query.currentData && firm) {
     return <QuoteComposer request={query.currentData} firm={firm} />
+  }
   return (
     <ScrollScreen
       header={<Header title={t("quote.kinds.first")} />}

@@ -21,8 +21,9 @@ export function selectRangeDate(
   range: DateRange | null,
   date: string
 ): DateRange {
-  if (!range || range.lastDate || date < range.firstDate)
+  if (!range || range.lastDate || date < range.firstDate) {
     return { firstDate: date, lastDate: null }
+  }
   return { firstDate: range.firstDate, lastDate: date }
 }
 

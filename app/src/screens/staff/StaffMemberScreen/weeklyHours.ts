@@ -43,8 +43,9 @@ export function replaceShifts(
 export function suggestNextShift(shifts: Shift[]): Shift | null {
   const startMin =
     Math.max(0, ...shifts.map(({ end }) => toMinuteOfDay(end))) + BREAK_MIN
-  if (shifts.length >= MAX_SHIFTS_PER_DAY || startMin >= LATEST_END_MIN)
+  if (shifts.length >= MAX_SHIFTS_PER_DAY || startMin >= LATEST_END_MIN) {
     return null
+  }
   return {
     start: toClockTime(startMin),
     end: toClockTime(Math.min(startMin + ADDED_SHIFT_MIN, LATEST_END_MIN)),
@@ -55,8 +56,11 @@ export function findShiftError(
   shifts: Shift[]
 ): "endBeforeStart" | "overlap" | null {
   const periods = replaceShifts([], [1], shifts)
-  if (periods.some((period) => !workingPeriodSchema.safeParse(period).success))
+  if (
+    periods.some((period) => !workingPeriodSchema.safeParse(period).success)
+  ) {
     return "endBeforeStart"
+  }
   const hasOverlap = periods.some(
     ({ end }, index) => end > (periods[index + 1]?.start ?? end)
   )

@@ -10,7 +10,8 @@ export function useMarkSeen(request: RequestDetail | undefined): void {
   const unseenRequestId = request?.isSeen ? undefined : request?.id
 
   useEffect(() => {
-    if (unseenRequestId && isOnline)
+    if (unseenRequestId && isOnline) {
       markRequestSeen({ params: { id: unseenRequestId } })
+    }
   }, [unseenRequestId, isOnline, markRequestSeen])
 }

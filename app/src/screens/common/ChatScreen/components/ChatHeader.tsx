@@ -14,8 +14,9 @@ export function ChatHeader({ subject }: { subject?: ChatSubject }) {
   const { dialPhone } = useExternalApps()
   const firm = useFirm()
   const isStaff = useCurrentUser().role === "staff"
-  if (!subject)
+  if (!subject) {
     return <Header title={t(isStaff ? "untitled" : "supportTitle")} />
+  }
 
   const { request, customerName, customerPhone } = subject
   const name = isStaff ? localizeName(customerName) : t("supportTitle")

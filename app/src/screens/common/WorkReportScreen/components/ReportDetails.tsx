@@ -20,7 +20,7 @@ export function ReportDetails({ request, appointment }: VisitDetail) {
   const { formatInstant } = useFormat()
   const { getRequestTitle } = useRequestWording()
   const { report, outcome } = appointment
-  if (!report || !outcome)
+  if (!report || !outcome) {
     return (
       <EmptyState
         picture="requests"
@@ -28,6 +28,7 @@ export function ReportDetails({ request, appointment }: VisitDetail) {
         message={t("report.missingMessage")}
       />
     )
+  }
 
   return (
     <>

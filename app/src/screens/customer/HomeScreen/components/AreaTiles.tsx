@@ -19,8 +19,9 @@ const ART_CLASSES_BY_COLUMN_COUNT: Record<number, string> = {
 }
 
 function arrangeRows(unscaledWidth: number) {
-  if (unscaledWidth >= 3 * MIN_COLUMN_WIDTH)
+  if (unscaledWidth >= 3 * MIN_COLUMN_WIDTH) {
     return [AREAS.slice(0, 2), AREAS.slice(2)]
+  }
   if (unscaledWidth >= 2 * MIN_WIDE_COLUMN_WIDTH) {
     return [AREAS.slice(0, 2), AREAS.slice(2, 4), AREAS.slice(4)]
   }

@@ -26,8 +26,9 @@ export function AddressRow({ site, onChooseAddress }: AddressRowProps) {
       }
     }
     if (isNewAddress) return { title: t("site.new"), detail: t("site.newHint") }
-    if (hasCoordinates)
+    if (hasCoordinates) {
       return { title: t("site.add"), detail: t("site.optionalHint") }
+    }
     return { title: t(hasChoices ? "site.choose" : "site.add") }
   }
 

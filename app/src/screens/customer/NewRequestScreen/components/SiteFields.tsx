@@ -27,8 +27,9 @@ export function SiteFields({ form, site, onChooseAddress }: SiteFieldsProps) {
   const isLocating = locationState === "locating"
 
   function getError(): string | undefined {
-    if (isAddressRemoved(site.addressId, site.addresses))
+    if (isAddressRemoved(site.addressId, site.addresses)) {
       return t("errors:address_not_found")
+    }
     return errors.addressId && t("site.required")
   }
 

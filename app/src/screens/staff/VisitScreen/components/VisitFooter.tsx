@@ -18,7 +18,7 @@ export function VisitFooter({ appointment, onOpenRequest }: VisitFooterProps) {
     appointmentId: appointment.id,
   }
 
-  if (appointment.stage === "started")
+  if (appointment.stage === "started") {
     return (
       <Button
         size="footer"
@@ -26,8 +26,10 @@ export function VisitFooter({ appointment, onOpenRequest }: VisitFooterProps) {
         onPress={() => navigation.navigate("FinishVisit", params)}
       />
     )
-  if (appointment.status === "confirmed")
+  }
+  if (appointment.status === "confirmed") {
     return <ArrivalActions appointment={appointment} />
+  }
   if (appointment.report) {
     return (
       <Button
