@@ -1,7 +1,14 @@
-import { useDeferredValue, type PropsWithChildren } from "react"
+import { useEffect, useState, type PropsWithChildren } from "react"
 
-/** Mounts `children` in the background once the screen has drawn, for what starts out of view. */
+/** Mounts `children` after the first frame, for content that starts below the fold. */
 export function Deferred({ children }: PropsWithChildren) {
-  const isMounted = useDeferredValue(true, false)
+  const [isMounted, setIsMounted] = useState(false)
+
+  // Not a deferred value: NativeWind subscribes while rendering, so a render that React discards leaks.
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsMounted(true))
+    return () => cancelAnimationFrame(frameId)
+  }, [])
+
   return isMounted ? children : null
 }
