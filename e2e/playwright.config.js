@@ -5,8 +5,8 @@ export default defineConfig({
   testDir: ".",
   globalSetup: "./support/buildApp.js",
   fullyParallel: true,
-  // Each worker runs a browser and a server, which keep several cores busy.
-  workers: "25%",
+  // Each worker runs a browser and a server, which keep two cores busy.
+  workers: "50%",
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 20_000 },
