@@ -30,7 +30,7 @@ test("Home to a sent request takes 3 taps", async ({ customer, openPhone }) => {
   })
 })
 
-test("an intervention with 2 photos shows as submitted and reaches the inbox", async ({
+test("acceptance check 3: an intervention with 2 photos shows as submitted and reaches the inbox", async ({
   customer,
   owner,
   openPhone,
@@ -55,7 +55,7 @@ test("an intervention with 2 photos shows as submitted and reaches the inbox", a
   ).toBeVisible()
 })
 
-test("Send request stays above the keyboard on a small screen", async ({
+test("acceptance check 4: Send request stays above the keyboard on a small screen", async ({
   customer,
   openPhone,
 }) => {

@@ -35,7 +35,7 @@ async function enterWrongCodes(page, server, attemptCount) {
   }
 }
 
-test("a new customer signs in, sets up a profile and has no requests", async ({
+test("acceptance check 1: a new customer signs in, sets up a profile and has no requests", async ({
   server,
   openPhone,
 }) => {
@@ -49,7 +49,7 @@ test("a new customer signs in, sets up a profile and has no requests", async ({
   await expect(page.getByText("No requests yet")).toBeVisible()
 })
 
-test("five wrong codes block new codes for 15 minutes", async ({
+test("acceptance check 2: five wrong codes block new codes for 15 minutes", async ({
   server,
   openPhone,
 }) => {
