@@ -15,7 +15,7 @@ import {
   lockRequest,
 } from "../requests/lifecycle/lockRequest"
 import { recordRequestChange } from "../requests/lifecycle/recordRequestChange"
-import { findRepeatedCall } from "../scheduling/changeSchedule"
+import { findRepeatedCall } from "../requests/lifecycle/findRepeatedCall"
 import { addDaysToDate } from "../scheduling/dates"
 import { getQuote } from "./getQuote"
 import { closeOpenQuote, insertQuote, type NewQuote } from "./queries"

@@ -8,7 +8,8 @@ import type { UserContext } from "../context"
 import type { Transaction } from "../db/database"
 import { ApiError } from "../http/ApiError"
 import { closeOpenQuote } from "../quotes/queries"
-import { changeSchedule, findRepeatedCall } from "../scheduling/changeSchedule"
+import { findRepeatedCall } from "./lifecycle/findRepeatedCall"
+import { changeSchedule } from "../scheduling/changeSchedule"
 import {
   cancelRequestSchedule,
   completeRequestSchedule,

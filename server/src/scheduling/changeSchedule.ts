@@ -1,12 +1,8 @@
-import type { RequestEventDetails } from "@fusewell/contract"
 import type { UserContext } from "../context"
 import type { Transaction } from "../db/database"
-import { ApiError, createFieldError } from "../http/ApiError"
+import { ApiError } from "../http/ApiError"
 import { assertRequestOpen } from "../requests/lifecycle/lockRequest"
-import {
-  selectEventByClientId,
-  type LockedRequest,
-} from "../requests/lifecycle/queries"
+import type { LockedRequest } from "../requests/lifecycle/queries"
 import { lockSchedule, selectQuoteState } from "./queries"
 
 /** Runs `work` in a transaction that holds the schedule lock. */
@@ -35,18 +31,4 @@ export async function assertSchedulable(
       "A request with status quoted needs an accepted quote first"
     )
   }
-}
-
-/** Returns the details that an earlier call with the same `clientId` recorded on `request`. */
-export async function findRepeatedCall(
-  { actor }: UserContext,
-  tx: Transaction,
-  request: LockedRequest,
-  clientId: string | undefined
-): Promise<RequestEventDetails | undefined> {
-  const event = await selectEventByClientId(tx, actor.id, clientId)
-  if (event && event.requestId !== request.id) {
-    throw createFieldError("clientId", "Already used for another request")
-  }
-  return event?.details
 }

@@ -8,7 +8,7 @@ import {
   refreshRequest,
 } from "../../requests/lifecycle/recordRequestChange"
 import { refreshOverlappingOffers } from "../availability/refreshOverlappingOffers"
-import { findRepeatedCall } from "../changeSchedule"
+import { findRepeatedCall } from "../../requests/lifecycle/findRepeatedCall"
 import type { TechnicianPeriod } from "../periods"
 import { closeOffer } from "../slots/queries"
 import type { LockedAppointment } from "./lockAppointment"

@@ -5,7 +5,8 @@ import { lockRequest } from "../../requests/lifecycle/lockRequest"
 import { recordRequestChange } from "../../requests/lifecycle/recordRequestChange"
 import { selectConfirmedAppointment } from "../appointments/queries"
 import { saveAppointment } from "../appointments/saveAppointment"
-import { changeSchedule, findRepeatedCall } from "../changeSchedule"
+import { findRepeatedCall } from "../../requests/lifecycle/findRepeatedCall"
+import { changeSchedule } from "../changeSchedule"
 import { closeOffer, markSlotsDeclined } from "./queries"
 
 export function declineSlots(

@@ -5,11 +5,8 @@ import { recordRequestChange } from "../../requests/lifecycle/recordRequestChang
 import { assertNotStarted } from "../appointments/lockAppointment"
 import { selectConfirmedAppointment } from "../appointments/queries"
 import { assertTechnicianFree } from "../availability/assertTechnicianFree"
-import {
-  assertSchedulable,
-  changeSchedule,
-  findRepeatedCall,
-} from "../changeSchedule"
+import { findRepeatedCall } from "../../requests/lifecycle/findRepeatedCall"
+import { assertSchedulable, changeSchedule } from "../changeSchedule"
 import { createPeriod, parseStart } from "../periods"
 import { listSlots } from "./listSlots"
 import { replaceOffer } from "./queries"
