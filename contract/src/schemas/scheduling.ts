@@ -73,7 +73,6 @@ export const appointmentStatusSchema = z.enum([
   "cancelled",
   "done",
 ])
-export type AppointmentStatus = z.infer<typeof appointmentStatusSchema>
 
 export const cancelCauseSchema = z.enum(["customer", "staff", "no_access"])
 export type CancelCause = z.infer<typeof cancelCauseSchema>
