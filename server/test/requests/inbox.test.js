@@ -1,6 +1,11 @@
 import { requestSummarySchema } from "@fusewell/contract"
 import { beforeEach, expect, test } from "vitest"
-import { createRequest, sendQuote, setRequestStatus } from "../support/requests"
+import {
+  createRequest,
+  listAllRequests,
+  sendQuote,
+  setRequestStatus,
+} from "../support/requests"
 import { bookVisit } from "../support/scheduling"
 import { openSocket } from "../support/socket"
 import { START_TIME, startSuiteServer } from "../support/testServer"
@@ -44,11 +49,7 @@ await bookVisit(owner, scheduledRequest, "2027-03-29T09:00")
 beforeEach(() => server.clock.setTime(START_TIME))
 
 async function listTitles(user, query) {
-  const { items, nextCursor } = await user.call("listRequests", { query })
-  const remainingTitles = nextCursor
-    ? await listTitles(user, { ...query, cursor: nextCursor })
-    : []
-  return [...items.map(({ title }) => title), ...remainingTitles]
+  return (await listAllRequests(user, query)).map(({ title }) => title)
 }
 
 const FILTER_CASES = [

@@ -1,5 +1,5 @@
 import { beforeAll, describe, expect, test } from "vitest"
-import { SEARCH_WINDOW_SIZE } from "../../src/requests/list/queries"
+import { SEARCH_WINDOW_SIZE } from "../../src/requests/search/queries"
 import { createPhonedInRequest, createRequest } from "../support/requests"
 import { startSuiteServer } from "../support/testServer"
 import { createCustomer, signInOwner } from "../support/users"
@@ -28,7 +28,7 @@ async function copyRequest(request, copyCount) {
 }
 
 // The second count also creates #10010, which #1001 must not match.
-describe.each([0, 3 * SEARCH_WINDOW_SIZE + 10])(
+describe.each([0, 5 * SEARCH_WINDOW_SIZE])(
   "behind %i newer requests",
   (newerCount) => {
     beforeAll(() => copyRequest(otherRequest, newerCount))
@@ -83,6 +83,14 @@ test("search follows a customer's change of name", async () => {
 
   expect(await searchIds("muller")).toEqual([request.id])
   expect(await searchIds("galli")).toEqual([])
+})
+
+test("a number also finds the requests whose title names it", async () => {
+  const followUp = await createRequest(await createCustomer(server), {
+    title: `Same fault as #${target.number}`,
+  })
+
+  expect(await searchIds(`#${target.number}`)).toEqual([followUp.id, target.id])
 })
 
 test("a NUL byte in the search is a 400", async () => {

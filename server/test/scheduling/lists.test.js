@@ -76,6 +76,18 @@ describe("listing appointments", () => {
     ])
   })
 
+  test("continues past from a cancelled future visit to the earlier ones", async () => {
+    const { customer, visits, ids } = await createThreeVisits()
+    await cancelVisit(customer, visits[2])
+    server.clock.setTime(visits[0].end)
+    const { nextCursor } = await customer.call("listAppointments", {
+      query: { period: "past", limit: 1 },
+    })
+    expect(
+      await listAppointmentIds(customer, { period: "past", cursor: nextCursor })
+    ).toEqual([ids[0]])
+  })
+
   test("keeps a visit that runs late among the upcoming", async () => {
     const { customer, technician, appointment } = await createBookedJob()
     await updateVisit(technician, appointment, { action: "start" })

@@ -32,6 +32,16 @@ export function getRequest(user, request) {
   return user.call("getRequest", { params: { id: request.id } })
 }
 
+/** Follows the cursor to the end of the list. */
+export async function listAllRequests(user, query) {
+  const { items, nextCursor } = await user.call("listRequests", { query })
+  if (!nextCursor) return items
+  return [
+    ...items,
+    ...(await listAllRequests(user, { ...query, cursor: nextCursor })),
+  ]
+}
+
 export function setRequestStatus(user, request, status, fields = {}) {
   return user.call("setRequestStatus", {
     params: { id: request.id },

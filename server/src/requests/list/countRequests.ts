@@ -1,5 +1,6 @@
 import {
   AREAS,
+  getActingRole,
   requestFilterSchema,
   type Area,
   type ParsedRouteInput,
@@ -7,20 +8,13 @@ import {
   type RequestFilter,
 } from "@fusewell/contract"
 import type { UserContext } from "../../context"
-import { createBatcher } from "../../db/batcher"
-import type { Database } from "../../db/database"
 import { listFilterStatuses } from "./filters"
 import { selectRequestCounts, type RequestCount } from "./queries"
 
-const countLoaders = new WeakMap<Database, () => Promise<RequestCount[]>>()
-
-/** Every staff device asks after each change, so concurrent calls share one scan. */
-function loadCounts({ db }: UserContext): Promise<RequestCount[]> {
-  const loader =
-    countLoaders.get(db) ??
-    createBatcher<void, RequestCount[]>(() => selectRequestCounts(db))
-  countLoaders.set(db, loader)
-  return loader()
+function isInFilter({ status, nextStep }: RequestCount, filter: RequestFilter) {
+  return filter === "needs_us"
+    ? getActingRole(nextStep) === "staff"
+    : listFilterStatuses(filter).includes(status)
 }
 
 function sumCounts(
@@ -28,10 +22,8 @@ function sumCounts(
   filter: RequestFilter,
   area: Area | undefined
 ): number {
-  const groups: readonly string[] =
-    filter === "needs_us" ? [filter] : listFilterStatuses(filter)
   return counts
-    .filter((row) => groups.includes(row.group) && (!area || row.area === area))
+    .filter((row) => isInFilter(row, filter) && (!area || row.area === area))
     .reduce((sum, row) => sum + row.count, 0)
 }
 
@@ -46,10 +38,10 @@ function createRecord<Key extends string>(
 }
 
 export async function countRequests(
-  context: UserContext,
+  { db }: UserContext,
   { query }: ParsedRouteInput<"countRequests">
 ): Promise<RequestCounts> {
-  const counts = await loadCounts(context)
+  const counts = await selectRequestCounts(db)
   return {
     byStatus: createRecord(requestFilterSchema.options, (filter) =>
       sumCounts(counts, filter, query.area)

@@ -4,6 +4,7 @@ import {
   NEXT_STEPS,
   STAFF_STEPS,
   type Area,
+  type NextStep,
   type RequestFilter,
   type RequestStatus,
   type RequestSummary,
@@ -26,28 +27,24 @@ export interface ListCriteria {
 
 export interface RequestCount {
   area: Area
-  /** A request that needs staff is counted under its status and again under `needs_us`. */
-  group: RequestStatus | "needs_us"
+  status: RequestStatus
+  nextStep: NextStep
   count: number
 }
 
-/** How many requests a search reads in list order before it turns to the trigram index. */
-export const SEARCH_WINDOW_SIZE = 3000
-const INDEXED_PATTERN_COUNT = 3
-
-const IS_OPEN = "next_step <> 'none'"
+export const IS_OPEN = "next_step <> 'none'"
 const LIST_ORDER = "ORDER BY priority DESC, number DESC"
-const SEARCH_DOCUMENT =
+export const SEARCH_DOCUMENT =
   "get_search_document(number, search_text, customer_search_text)"
 
 // No index serves array_position, so the planner keeps to the one that gives the order.
-const MATCHES_CRITERIA = `array_position($4::text[], status) IS NOT NULL
+export const MATCHES_CRITERIA = `${SEARCH_DOCUMENT} LIKE ALL ($7::text[])
+  AND array_position($4::text[], status) IS NOT NULL
   AND array_position($5::text[], area) IS NOT NULL
-  AND array_position($6::text[], next_step) IS NOT NULL
-  AND ${SEARCH_DOCUMENT} LIKE ALL ($7::text[])`
+  AND array_position($6::text[], next_step) IS NOT NULL`
 
 /** With a parameter in LIMIT, the planner prefers index order to a sort even on an empty table. */
-function buildOrderedScan(
+export function buildOrderedScan(
   source: string,
   condition: string,
   limitParameter = "$3"
@@ -56,12 +53,12 @@ function buildOrderedScan(
     ${LIST_ORDER} LIMIT ${limitParameter}`
 }
 
-function buildPageSql(role: Role, candidates: string) {
+export function buildPageSql(role: Role, candidates: string) {
   return `SELECT ${buildSummaryColumns(role)}, requests.priority
     FROM (SELECT * FROM (${candidates}) candidates ${LIST_ORDER} LIMIT $3) requests ${LIST_ORDER}`
 }
 
-function getScanCondition({ filter }: ListCriteria) {
+export function getScanCondition({ filter }: ListCriteria) {
   return listFilterStatuses(filter).every(isOpenStatus) ? IS_OPEN : "true"
 }
 
@@ -69,7 +66,8 @@ function listPageValues({ before, rowCount }: ListCriteria) {
   return [...before, rowCount]
 }
 
-function listCriteriaValues(criteria: ListCriteria) {
+/** The values of `$1` to `$7`. */
+export function listCriteriaValues(criteria: ListCriteria) {
   const { filter, area, searchPatterns } = criteria
   return [
     ...listPageValues(criteria),
@@ -129,54 +127,18 @@ export function selectRequestsByStatusAndArea(
   )
 }
 
-/** Reads requests in list order until a page of them matches, or until `windowSize` were read. */
-export function scanRequests(
-  db: Queryable,
-  criteria: ListCriteria,
-  windowSize?: number
-) {
-  const scan = buildOrderedScan("requests", getScanCondition(criteria), "$8")
+/** Reads requests in list order until a page of them matches. */
+export function scanRequests(db: Queryable, criteria: ListCriteria) {
+  const condition = `${getScanCondition(criteria)} AND ${MATCHES_CRITERIA}`
   return db.query<ListRow>(
-    buildPageSql("staff", buildOrderedScan(`(${scan}) scan`, MATCHES_CRITERIA)),
-    [...listCriteriaValues(criteria), windowSize]
-  )
-}
-
-export async function hasRequestsBeyondWindow(
-  db: Queryable,
-  criteria: ListCriteria
-): Promise<boolean> {
-  const rows = await db.query(
-    `SELECT FROM requests WHERE (priority, number) < ($1, $2) AND ${getScanCondition(criteria)}
-     ${LIST_ORDER} OFFSET ${SEARCH_WINDOW_SIZE} LIMIT 1`,
-    criteria.before
-  )
-  return rows.length > 0
-}
-
-/** Reads every request that has the longest search terms. `OFFSET 0` keeps the planner on the trigram index. */
-export function searchTrigramIndex(db: Queryable, criteria: ListCriteria) {
-  const indexedPatterns = criteria.searchPatterns.slice(
-    0,
-    INDEXED_PATTERN_COUNT
-  )
-  const conditions = indexedPatterns.map(
-    (_pattern, index) => `${SEARCH_DOCUMENT} LIKE $${index + 8}`
-  )
-  const matches = `(SELECT * FROM requests WHERE ${conditions.join(" AND ")} OFFSET 0) matches`
-  return db.query<ListRow>(
-    buildPageSql("staff", buildOrderedScan(matches, MATCHES_CRITERIA)),
-    [...listCriteriaValues(criteria), ...indexedPatterns]
+    buildPageSql("staff", buildOrderedScan("requests", condition)),
+    listCriteriaValues(criteria)
   )
 }
 
 export function selectRequestCounts(db: Queryable) {
   return db.query<RequestCount>(
-    `SELECT area, status AS "group", count(*) FROM requests GROUP BY status, area
-     UNION ALL
-     SELECT area, 'needs_us', count(*) FROM requests
-     WHERE ${IS_OPEN} AND next_step = ANY($1)
-     GROUP BY area`,
-    [STAFF_STEPS]
+    `SELECT area, status, next_step AS "nextStep", sum(request_count) AS count
+     FROM request_counts GROUP BY area, status, next_step`
   )
 }

@@ -51,10 +51,14 @@ const WHERE_ID_IN_SCOPE =
 const IS_UPCOMING = `appointments.status = 'confirmed'
   AND start_at > $1::timestamptz - interval '1 day' AND (end_at > $1 OR stage <> 'planned')`
 
-const PERIOD_CONDITIONS: Record<AppointmentFilter["period"], string> = {
-  all: "$1::timestamptz IS NOT NULL",
-  upcoming: IS_UPCOMING,
-  past: `NOT (${IS_UPCOMING})`,
+/** A period is the union of its conditions. Each is one index range, so no scan steps over the future bookings. */
+const PERIOD_CONDITIONS: Record<AppointmentFilter["period"], string[]> = {
+  all: ["$1::timestamptz IS NOT NULL"],
+  upcoming: [IS_UPCOMING],
+  past: [
+    `start_at <= $1 AND NOT (${IS_UPCOMING})`,
+    "start_at > $1 AND appointments.status <> 'confirmed'",
+  ],
 }
 
 /** A JSON array of `AppointmentRow`, newest first. The enclosing statement must have `requests` in scope. */
@@ -83,14 +87,22 @@ export function selectAppointments(
   const { period, customerId, technicianId, ids, cursorKey, rowCount } = filter
   const [direction, comparison] =
     period === "upcoming" ? ["ASC", ">"] : ["DESC", "<"]
+  const pageClause = `ORDER BY start_at ${direction}, appointments.id ${direction} LIMIT $7`
+  const scans = PERIOD_CONDITIONS[period].map(
+    (condition) => `(
+      SELECT appointments.* FROM appointments
+      WHERE ${condition}
+        AND ${customerId ? "request_id IN (SELECT id FROM requests WHERE user_id = $2)" : "$2::uuid IS NULL"}
+        AND ${technicianId ? "technician_id = $3" : "$3::uuid IS NULL"}
+        AND ${ids ? "id = ANY($4)" : "$4::uuid[] IS NULL"}
+        AND ${cursorKey ? `(start_at, id) ${comparison} ($5, $6)` : "($5::timestamptz, $6::uuid) IS NULL"}
+      ${pageClause}
+    )`
+  )
   return db.query<AppointmentRow>(
-    `SELECT ${ROW_COLUMNS} ${FROM_APPOINTMENTS}
-     WHERE ${PERIOD_CONDITIONS[period]}
-       AND ${customerId ? "requests.user_id = $2" : "$2::uuid IS NULL"}
-       AND ${technicianId ? "technician_id = $3" : "$3::uuid IS NULL"}
-       AND ${ids ? "appointments.id = ANY($4)" : "$4::uuid[] IS NULL"}
-       AND ${cursorKey ? `(start_at, appointments.id) ${comparison} ($5, $6)` : "($5::timestamptz, $6::uuid) IS NULL"}
-     ORDER BY start_at ${direction}, appointments.id ${direction} LIMIT $7`,
+    `SELECT ${ROW_COLUMNS}
+     FROM (SELECT * FROM (${scans.join(" UNION ALL ")}) appointments ${pageClause}) appointments
+     JOIN requests ON requests.id = appointments.request_id ${pageClause}`,
     [
       now,
       customerId,

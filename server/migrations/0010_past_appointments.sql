@@ -1,0 +1,1 @@
+CREATE INDEX appointments_closed ON appointments (start_at, id) WHERE status <> 'confirmed';
