@@ -30,8 +30,9 @@ function hashBuildInputs() {
   return createHash("sha256").update(versions.join()).digest("hex")
 }
 
-export function buildBrowserEntry(buildOptions) {
+export function buildBrowserEntry({ root, ...buildOptions }) {
   return build({
+    root,
     configFile: path.join(ROOT_DIRECTORY, "dev/vite.config.ts"),
     logLevel: "error",
     build: { emptyOutDir: true, reportCompressedSize: false, ...buildOptions },
