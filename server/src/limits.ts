@@ -1,11 +1,11 @@
 export const DEFAULT_LIMITS = {
   maxJsonBodyBytes: 128 * 1024,
-  /** Per user and server process. An import that sends calls back to back stays below it. */
+  /** Per user. An import that sends calls back to back stays below it. */
   writesPerMinute: 120_000,
-  /** Per user and server process. It bounds how fast one account can fill the disk. */
+  /** Per user. It bounds how fast one account can fill the disk. */
   uploadsPerHour: 1000,
   maxFrameBytes: 32 * 1024,
-  /** Per user and server process. */
+  /** Per user. */
   framesPerSecond: 2000,
   /** Frames of one socket that wait for their turn. */
   maxQueuedFrames: 500,

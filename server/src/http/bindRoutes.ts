@@ -4,16 +4,14 @@ import {
   type RouteDefinition,
   type RouteName,
 } from "@fusewell/contract"
-import { secondsInHour, secondsInMinute } from "date-fns/constants"
 import type { Express, Request, Response } from "express"
-import { RateLimiterMemory } from "rate-limiter-flexible"
 import type { Actor } from "../auth/queries"
 import { createUserContext, type ServerContext } from "../context"
+import { createRateLimiter } from "../rateLimiter"
 import { ApiError, createFieldError } from "./ApiError"
 import { createJsonReader, createMultipartReader } from "./bodyReaders"
 import type { FileReply, RouteHandlers } from "./handlers"
 import { parseInput } from "./parseInput"
-import { consumeRateLimit } from "./rateLimit"
 
 type UntypedHandler = (
   context: ServerContext,
@@ -60,14 +58,8 @@ export function bindRoutes(
 ): void {
   const readJson = createJsonReader(context.limits.maxJsonBodyBytes)
   const readMultipart = createMultipartReader()
-  const writeLimiter = new RateLimiterMemory({
-    points: context.limits.writesPerMinute,
-    duration: secondsInMinute,
-  })
-  const uploadLimiter = new RateLimiterMemory({
-    points: context.limits.uploadsPerHour,
-    duration: secondsInHour,
-  })
+  const countWrite = createRateLimiter(context, "writesPerMinute")
+  const countUpload = createRateLimiter(context, "uploadsPerHour")
 
   async function authorizeCall(request: Request, route: RouteDefinition) {
     if (route.access === "public") return context
@@ -80,8 +72,8 @@ export function bindRoutes(
         `This route requires ${route.access} access`
       )
     }
-    if (route.method !== "GET") await consumeRateLimit(writeLimiter, actor.id)
-    if (route.isMultipart) await consumeRateLimit(uploadLimiter, actor.id)
+    if (route.method !== "GET") await countWrite(actor.id)
+    if (route.isMultipart) await countUpload(actor.id)
     return createUserContext(context, actor)
   }
 

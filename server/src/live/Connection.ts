@@ -4,7 +4,6 @@ import {
   type ClientFrame,
   type ServerFrame,
 } from "@fusewell/contract"
-import type { RateLimiterAbstract } from "rate-limiter-flexible"
 import type { WebSocket } from "ws"
 import type { Actor } from "../auth/queries"
 import { markThreadRead } from "../chat/threads/markThreadRead"
@@ -13,7 +12,7 @@ import { createUserContext, type ServerContext } from "../context"
 import { ApiError } from "../http/ApiError"
 import { convertToApiError } from "../http/errorHandler"
 import { parseInput } from "../http/parseInput"
-import { consumeRateLimit } from "../http/rateLimit"
+import type { RateLimiter } from "../rateLimiter"
 import {
   CLOSE_CODE_GOING_AWAY,
   CLOSE_CODE_POLICY_VIOLATION,
@@ -30,7 +29,7 @@ export class Connection {
 
   constructor(
     private readonly context: ServerContext,
-    private readonly frameLimiter: RateLimiterAbstract,
+    private readonly countFrame: RateLimiter,
     private readonly socket: WebSocket,
     private accessToken: string,
     readonly user: Pick<Actor, "id" | "role">
@@ -101,7 +100,7 @@ export class Connection {
 
   private async processFrame(frame: unknown): Promise<void> {
     try {
-      await consumeRateLimit(this.frameLimiter, this.user.id)
+      await this.countFrame(this.user.id)
       await this.handleFrame(parseInput(clientFrameSchema, frame))
     } catch (error) {
       const apiError = convertToApiError(error, this.context.logger)

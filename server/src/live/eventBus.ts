@@ -12,6 +12,7 @@ const PEER_TIMEOUT_MS = 3 * HEARTBEAT_INTERVAL_MS
 export interface EventBus {
   /** Delivers `event` to this process at once, and to the others in the next batch. */
   publish(event: BusEvent): void
+  publishToPeers(event: BusEvent): void
   subscribe(listener: (event: BusEvent) => void): void
   close(): Promise<void>
 }
@@ -63,6 +64,7 @@ export async function createEventBus(
 
   return {
     publish,
+    publishToPeers: (event) => void sendToPeers([event]),
     subscribe: (listener) => listeners.push(listener),
     async close() {
       clearInterval(heartbeatTimer)

@@ -16,5 +16,7 @@ export type BusEvent =
     }
   /** A session of `userId` ended, so that user's sockets are authenticated again. */
   | { kind: "session_ended"; userId: string }
+  /** Another process counted a call by `userId` against a rate limit. */
+  | { kind: "call_counted"; limitName: string; userId: string }
   /** Events may have been lost. */
   | { kind: "resync" }

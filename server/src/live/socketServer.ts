@@ -1,9 +1,9 @@
 import type { IncomingMessage, Server } from "node:http"
 import { SOCKET_PATH } from "@fusewell/contract"
-import { RateLimiterMemory } from "rate-limiter-flexible"
 import { WebSocketServer, type WebSocket } from "ws"
 import type { ServerContext } from "../context"
 import { convertToApiError } from "../http/errorHandler"
+import { createRateLimiter } from "../rateLimiter"
 import { CLOSE_CODE_TRY_AGAIN_LATER, getCloseCode } from "./closeCodes"
 import { Connection } from "./Connection"
 import { ConnectionRegistry } from "./ConnectionRegistry"
@@ -28,10 +28,7 @@ export function createSocketServer(
 ): SocketServer {
   const { limits, logger } = context
   const registry = new ConnectionRegistry()
-  const frameLimiter = new RateLimiterMemory({
-    points: limits.framesPerSecond,
-    duration: 1,
-  })
+  const countFrame = createRateLimiter(context, "framesPerSecond")
   const server = new WebSocketServer({
     noServer: true,
     path: SOCKET_PATH,
@@ -55,7 +52,7 @@ export function createSocketServer(
 
       const connection = new Connection(
         context,
-        frameLimiter,
+        countFrame,
         socket,
         accessToken,
         { id, role }
@@ -87,7 +84,7 @@ export function createSocketServer(
       })) {
         void connection.verifySession()
       }
-    } else {
+    } else if (event.kind === "resync") {
       for (const connection of registry.listConnections({ kind: "everyone" })) {
         connection.sendFrame({ type: "resync" })
         void connection.verifySession()

@@ -1,4 +1,4 @@
-import { expect, test } from "vitest"
+import { expect, onTestFinished, test } from "vitest"
 import { uploadPhoto } from "../support/requests"
 import { startSuiteServer } from "../support/testServer"
 import { createPhoneNumber, signIn } from "../support/users"
@@ -31,6 +31,22 @@ test("one user's writes do not count against another", async () => {
   const otherUser = await signIn(server, createPhoneNumber())
 
   expect(await sendWrite(otherUser)).toMatchObject({ status: 200 })
+})
+
+test("writes on one process count on another", async () => {
+  const peer = await server.startPeer()
+  onTestFinished(peer.stop)
+  const receivedEvents = []
+  peer.context.bus.subscribe((event) => receivedEvents.push(event))
+
+  const { id, phone } = await createThrottledUser()
+  await expect
+    .poll(() => receivedEvents.filter(({ userId }) => userId === id))
+    .toHaveLength(2)
+
+  expect(await sendWrite(await signIn(peer, phone))).toMatchObject({
+    status: 429,
+  })
 })
 
 test("an upload past uploadsPerHour is refused", async () => {
