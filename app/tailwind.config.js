@@ -19,8 +19,21 @@ function createColorVariables(scheme) {
 module.exports = {
   content: { relative: true, files: ["./src/**/*.{ts,tsx}"] },
   presets: [require("nativewind/preset")],
-  // `font-bold` and its siblings select a font family instead.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // `font-bold` and its siblings select a font family instead.
+    fontWeight: false,
+    // Even unused, each of these sets variables on every element.
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+  },
   theme: {
     colors: {
       transparent: "transparent",

@@ -1,9 +1,15 @@
-import { useEffect } from "react"
+import { NavigationContext } from "@react-navigation/native"
+import { useContext, useEffect } from "react"
 import { AccessibilityInfo } from "react-native"
 
-/** Has the screen reader speak `message` whenever it appears or changes. */
+/** Has the screen reader speak `message` when it appears or changes, or on a hidden screen when that opens. */
 export function useAnnouncement(message: string | null | undefined): void {
+  const navigation = useContext(NavigationContext)
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message)
-  }, [message])
+    if (!message) return
+    const announceMessage = () =>
+      AccessibilityInfo.announceForAccessibility(message)
+    if (!navigation || navigation.isFocused()) return announceMessage()
+    return navigation.addListener("focus", announceMessage)
+  }, [message, navigation])
 }

@@ -17,6 +17,16 @@
   }
 }
 
+/* On a phone, only inputs and `selectable` text can be selected. */
+body {
+  user-select: none;
+}
+
+/* A phone detaches its inactive tabs, which the browser would keep drawing behind the active one. */
+[style*="z-index: -1"] > [aria-hidden="true"] {
+  content-visibility: hidden;
+}
+
 /* A phone draws no permanent scroll bars, and no focus ring on a text field. */
 * {
   scrollbar-width: none;

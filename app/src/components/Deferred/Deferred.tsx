@@ -1,14 +1,8 @@
-import { useEffect, useState, type PropsWithChildren } from "react"
+import { useValueAfterFrame } from "hooks/useValueAfterFrame"
+import type { PropsWithChildren } from "react"
 
-/** Mounts `children` after the first frame, for content that starts below the fold. */
+/** Mounts `children` one frame after their parent. */
 export function Deferred({ children }: PropsWithChildren) {
-  const [isMounted, setIsMounted] = useState(false)
-
-  // Not a deferred value: NativeWind subscribes while rendering, so a render that React discards leaks.
-  useEffect(() => {
-    const frameId = requestAnimationFrame(() => setIsMounted(true))
-    return () => cancelAnimationFrame(frameId)
-  }, [])
-
+  const isMounted = useValueAfterFrame(true, false)
   return isMounted ? children : null
 }

@@ -1,4 +1,5 @@
 import { clsx } from "clsx"
+import { Deferred } from "components/Deferred/Deferred"
 import { Footer } from "components/Footer/Footer"
 import { Screen } from "components/Screen/Screen"
 import { useState, type ReactNode, type Ref } from "react"
@@ -38,26 +39,30 @@ export function FormScreen({
   return (
     <Screen>
       {header}
-      <KeyboardAwareScrollView
-        ref={scrollRef}
-        bottomOffset={(footer ? footerHeight - bottom : 0) + caretMargin}
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
-        contentContainerStyle={{
-          flexGrow: 1,
-          paddingBottom: footer ? 0 : bottom,
-        }}
-      >
-        <View className={clsx("grow", contentClassName)}>{children}</View>
-      </KeyboardAwareScrollView>
-      {footer ? (
-        <KeyboardStickyView
-          offset={{ opened: bottom }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      <Deferred>
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          bottomOffset={(footer ? footerHeight - bottom : 0) + caretMargin}
+          keyboardShouldPersistTaps="handled"
+          style={{ flex: 1 }}
+          contentContainerStyle={{
+            flexGrow: 1,
+            paddingBottom: footer ? 0 : bottom,
+          }}
         >
-          <Footer>{footer}</Footer>
-        </KeyboardStickyView>
-      ) : null}
+          <View className={clsx("grow", contentClassName)}>{children}</View>
+        </KeyboardAwareScrollView>
+        {footer ? (
+          <KeyboardStickyView
+            offset={{ opened: bottom }}
+            onLayout={(event) =>
+              setFooterHeight(event.nativeEvent.layout.height)
+            }
+          >
+            <Footer>{footer}</Footer>
+          </KeyboardStickyView>
+        ) : null}
+      </Deferred>
     </Screen>
   )
 }

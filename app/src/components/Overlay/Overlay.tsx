@@ -12,7 +12,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { useReducedMotion } from "react-native-reanimated"
 import { FADE } from "theme/motion"
 import { OverlayWindow } from "./OverlayWindow"
-import { useIsScreenFocused } from "./useIsScreenFocused"
+import { useIsShown } from "./useIsShown"
 
 export interface OverlayControlProps {
   isOpen: boolean
@@ -33,7 +33,7 @@ export function Overlay({
   label,
   renderContent,
 }: OverlayProps) {
-  const isOpen = useIsScreenFocused() && isRequested
+  const isOpen = useIsShown(isRequested)
   const exitDurationMs = useReducedMotion() ? 0 : FADE.duration
   const [isMounted, setIsMounted] = useState(false)
   const lastOpenRenderRef = useRef(renderContent)

@@ -1,8 +1,8 @@
 import { NavigationContext } from "@react-navigation/native"
 import { useCallback, useContext, useSyncExternalStore } from "react"
 
-/** Like `useIsFocused`, but true outside a navigator instead of throwing. */
-export function useIsScreenFocused(): boolean {
+/** True while `isRequested` and the screen, if any, has the focus. A closed overlay does not render on navigation. */
+export function useIsShown(isRequested: boolean): boolean {
   const navigation = useContext(NavigationContext)
   const subscribe = useCallback(
     (onChange: () => void) => {
@@ -15,5 +15,8 @@ export function useIsScreenFocused(): boolean {
     },
     [navigation]
   )
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true)
+  return useSyncExternalStore(
+    subscribe,
+    () => isRequested && (navigation?.isFocused() ?? true)
+  )
 }

@@ -55,3 +55,7 @@ export const RequestRow = memo(function RequestRow({
     />
   )
 })
+
+export function renderRequestRow({ item }: { item: RequestSummary }) {
+  return <RequestRow request={item} />
+}

@@ -1,4 +1,5 @@
 import { clsx } from "clsx"
+import { Deferred } from "components/Deferred/Deferred"
 import { Footer } from "components/Footer/Footer"
 import { Screen } from "components/Screen/Screen"
 import type { ReactNode } from "react"
@@ -15,6 +16,7 @@ interface ScrollScreenProps {
   children: ReactNode
 }
 
+/** The first frame has only `header`, so that the transition starts while the rest renders. */
 export function ScrollScreen({
   header,
   footer,
@@ -26,18 +28,20 @@ export function ScrollScreen({
   return (
     <Screen>
       {header}
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        className={clsx("flex-1", isGrouped ? "bg-grouped" : "bg-page")}
-        contentContainerStyle={{
-          flexGrow: 1,
-          paddingBottom: footer ? 0 : bottom,
-        }}
-      >
-        <View className={clsx("grow", contentClassName)}>{children}</View>
-      </ScrollView>
-      {footer ? <Footer>{footer}</Footer> : null}
+      <Deferred>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          className={clsx("flex-1", isGrouped ? "bg-grouped" : "bg-page")}
+          contentContainerStyle={{
+            flexGrow: 1,
+            paddingBottom: footer ? 0 : bottom,
+          }}
+        >
+          <View className={clsx("grow", contentClassName)}>{children}</View>
+        </ScrollView>
+        {footer ? <Footer>{footer}</Footer> : null}
+      </Deferred>
     </Screen>
   )
 }

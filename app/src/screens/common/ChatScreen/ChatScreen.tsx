@@ -1,3 +1,4 @@
+import { Deferred } from "components/Deferred/Deferred"
 import { QueryFallback } from "components/QueryView/QueryFallback"
 import { Screen } from "components/Screen/Screen"
 import type { ScreenProps } from "navigation/types"
@@ -23,17 +24,19 @@ export function ChatScreen({
   return (
     <Screen>
       <ChatHeader subject={subject} />
-      {subject && request && <PinnedStep request={request} />}
-      {subject ? (
-        <Conversation
-          key={subject.id}
-          subject={subject}
-          events={request?.history}
-          initialText={params.initialText}
-        />
-      ) : (
-        <QueryFallback query={threadQuery} skeleton={<ChatSkeleton />} />
-      )}
+      <Deferred>
+        {subject && request && <PinnedStep request={request} />}
+        {subject ? (
+          <Conversation
+            key={subject.id}
+            subject={subject}
+            events={request?.history}
+            initialText={params.initialText}
+          />
+        ) : (
+          <QueryFallback query={threadQuery} skeleton={<ChatSkeleton />} />
+        )}
+      </Deferred>
     </Screen>
   )
 }

@@ -1,3 +1,4 @@
+import type { Appointment } from "@fusewell/contract"
 import { EmptyState } from "components/EmptyState/EmptyState"
 import { PagedList } from "components/PagedList/PagedList"
 import { ReminderNotice } from "components/ReminderNotice/ReminderNotice"
@@ -20,6 +21,10 @@ const PERIODS = ["upcoming", "past"] as const
 type Period = (typeof PERIODS)[number]
 
 const LIST_PADDING = { paddingBottom: 12 }
+
+function renderAppointment({ item }: { item: Appointment }) {
+  return <AppointmentItem appointment={item} />
+}
 
 export function AppointmentsScreen() {
   const { t } = useTranslation(["booking", "common"])
@@ -86,7 +91,7 @@ export function AppointmentsScreen() {
             />
           )
         }
-        renderItem={({ item }) => <AppointmentItem appointment={item} />}
+        renderItem={renderAppointment}
         onItemVisible={({ requestId }) => prefetchRequest(requestId)}
       />
     </Screen>

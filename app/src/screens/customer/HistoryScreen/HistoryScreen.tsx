@@ -1,7 +1,7 @@
 import { EmptyState } from "components/EmptyState/EmptyState"
 import { Header } from "components/Header/Header"
 import { PagedList } from "components/PagedList/PagedList"
-import { RequestRow } from "components/RequestRow/RequestRow"
+import { renderRequestRow } from "components/RequestRow/RequestRow"
 import { Screen } from "components/Screen/Screen"
 import { usePrefetch } from "hooks/usePrefetch"
 import type { ScreenProps } from "navigation/types"
@@ -29,7 +29,7 @@ export function HistoryScreen({ navigation }: ScreenProps<"History">) {
             action={{ label: t("closed.backHome"), onPress: navigation.goBack }}
           />
         }
-        renderItem={({ item }) => <RequestRow request={item} />}
+        renderItem={renderRequestRow}
         onItemVisible={({ id }) => prefetchRequest(id)}
       />
     </Screen>

@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native"
 import { PagedList } from "components/PagedList/PagedList"
-import { RequestRow } from "components/RequestRow/RequestRow"
+import { renderRequestRow } from "components/RequestRow/RequestRow"
 import { Screen } from "components/Screen/Screen"
 import { SkeletonList } from "components/Skeleton/SkeletonList"
 import { useOutboxItems } from "hooks/useOutbox"
@@ -55,7 +55,7 @@ export function HomeScreen() {
         emptyState={
           hasLocalRows ? null : <NoOpenRequests hasHistory={hasHistory} />
         }
-        renderItem={({ item }) => <RequestRow request={item} />}
+        renderItem={renderRequestRow}
         onItemVisible={({ id }) => prefetchRequest(id)}
       />
     </Screen>

@@ -1,27 +1,22 @@
-import { EmptyState } from "components/EmptyState/EmptyState"
-import { QueryView } from "components/QueryView/QueryView"
 import { Screen } from "components/Screen/Screen"
 import type { DayMarker } from "components/WeekStrip/WeekDay"
 import { WeekStrip } from "components/WeekStrip/WeekStrip"
 import { useCurrentUser } from "hooks/useCurrentUser"
 import { useFirmClock } from "hooks/useFirmClock"
-import { useTechnicianDays } from "hooks/useTechnicianDays"
-import { useAppNavigation } from "navigation/useAppNavigation"
+import { useValueAfterFrame } from "hooks/useValueAfterFrame"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { getWeekAgendaArgs, schedulingApi } from "services/api/schedulingApi"
-import { getDayEntries } from "utils/technicianDay"
 import {
-  addDays,
-  getClockTime,
-  getWallDate,
-  toMinuteOfDay,
-} from "utils/wallTime"
+  getWeekAgendaArgs,
+  schedulingApi,
+  useGetAgendaQuery,
+} from "services/api/schedulingApi"
+import { useListStaffQuery } from "services/api/staffApi"
+import { addDays, getWallDate } from "utils/wallTime"
 import { AgendaAlerts } from "./components/AgendaAlerts"
+import { AgendaDay } from "./components/AgendaDay"
 import { AgendaHeader, type AgendaView } from "./components/AgendaHeader"
-import { MyDay } from "./components/MyDay"
-import { TeamTimeline } from "./components/TeamTimeline"
 import { WeekPager } from "./components/WeekPager"
 import { useVisitEntries, type VisitEntry } from "./useVisitEntries"
 
@@ -33,15 +28,16 @@ function countOnDate(entries: VisitEntry[], date: string): number {
 
 export function AgendaScreen() {
   const { t } = useTranslation("agenda")
-  const navigation = useAppNavigation()
   const user = useCurrentUser()
-  const { now, today } = useFirmClock()
+  const { today } = useFirmClock()
   const getVisitEntry = useVisitEntries()
   const [chosenView, setChosenView] = useState<AgendaView>()
   // Undefined follows today past midnight.
   const [chosenDate, setChosenDate] = useState<string>()
   const date = chosenDate ?? today
-  const { query, team, agenda, days } = useTechnicianDays(date)
+  const listedDate = useValueAfterFrame(date)
+  const team = useListStaffQuery().currentData?.items
+  const agenda = useGetAgendaQuery(getWeekAgendaArgs(date)).currentData
   // Fetched ahead, so that paging forward waits for nothing.
   schedulingApi.endpoints.getAgenda.useQuerySubscription(
     getWeekAgendaArgs(addDays(date, 7))
@@ -75,39 +71,6 @@ export function AgendaScreen() {
       : undefined
   }
 
-  function renderDay() {
-    if (!agenda || !days) return null
-    const dayProps = {
-      getVisitEntry,
-      nowMin: date === today ? toMinuteOfDay(getClockTime(now)) : null,
-    }
-    if (view === "mine") {
-      return (
-        <MyDay
-          {...getDayEntries(agenda, user.id, date)}
-          {...dayProps}
-          onShowTeam={() => setChosenView("team")}
-        />
-      )
-    }
-    if (days.length > 0) return <TeamTimeline days={days} {...dayProps} />
-    return (
-      <EmptyState
-        picture="calendar"
-        title={t("day.noTechnicians")}
-        message={t("day.noTechniciansMessage")}
-        action={
-          user.isOwner
-            ? {
-                label: t("day.manageTeam"),
-                onPress: () => navigation.navigate("Team"),
-              }
-            : undefined
-        }
-      />
-    )
-  }
-
   return (
     <Screen>
       <AgendaHeader view={view} onViewChange={setChosenView} />
@@ -116,7 +79,7 @@ export function AgendaScreen() {
         <WeekStrip value={date} onChange={changeDate} getMarker={getMarker} />
       </View>
       <AgendaAlerts conflicts={conflicts} />
-      <QueryView query={query}>{renderDay}</QueryView>
+      <AgendaDay date={listedDate} view={view} onViewChange={setChosenView} />
     </Screen>
   )
 }

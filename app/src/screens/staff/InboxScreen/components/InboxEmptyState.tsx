@@ -1,17 +1,11 @@
 import { EmptyState } from "components/EmptyState/EmptyState"
+import { useAppNavigation } from "navigation/useAppNavigation"
 import { useTranslation } from "react-i18next"
 import type { InboxFilters } from "../useInboxFilters"
 
-interface InboxEmptyStateProps {
-  filters: InboxFilters
-  onAddRequest: () => void
-}
-
-export function InboxEmptyState({
-  filters,
-  onAddRequest,
-}: InboxEmptyStateProps) {
+export function InboxEmptyState({ filters }: { filters: InboxFilters }) {
   const { t } = useTranslation("office")
+  const navigation = useAppNavigation()
   const { isSearching, status, area } = filters
 
   function resetFilters() {
@@ -34,7 +28,10 @@ export function InboxEmptyState({
         picture="inbox"
         title={t("inbox.empty")}
         message={t("inbox.emptyHint")}
-        action={{ label: t("inbox.takeCall"), onPress: onAddRequest }}
+        action={{
+          label: t("inbox.takeCall"),
+          onPress: () => navigation.navigate("PhonedInRequest"),
+        }}
       />
     )
   }
