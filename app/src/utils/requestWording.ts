@@ -106,6 +106,9 @@ export function createRequestWording({
   /** The status, then the next step as the viewer's role sees it: `Quoted · €250.00 to review`. */
   function describeStatus(request: RequestSummary): Status {
     const { status, nextStep } = request
+    if (request.isNotCarriedOut) {
+      return { tone: "secondary", text: t("closure.notCarriedOut") }
+    }
     const statusText = t(`common:requestStatus.${status}`)
     if (nextStep === "none") {
       const tone = status === "completed" ? "good" : "secondary"

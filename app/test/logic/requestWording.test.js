@@ -56,6 +56,12 @@ test.each([
   ],
   [
     "customer",
+    "Completed · work not carried out",
+    "secondary",
+    { status: "completed", nextStep: "none", isNotCarriedOut: true },
+  ],
+  [
+    "customer",
     "Cancelled",
     "secondary",
     { status: "cancelled", nextStep: "none" },

@@ -56,6 +56,8 @@ export const requestSummarySchema = z.object({
   title: z.string(),
   status: requestStatusSchema,
   nextStep: z.enum(NEXT_STEPS),
+  /** True on a completed request whose work was not done. The default serves a phone's older cache. */
+  isNotCarriedOut: z.boolean().default(false),
   isUrgent: z.boolean(),
   /** True once staff have opened or acted on the request. */
   isSeen: z.boolean(),

@@ -16,6 +16,10 @@ export function buildSummaryColumns(role: Role): string {
   return `requests.id, requests.number, requests.user_id AS "userId", requests.type, requests.area,
     requests.site_type AS "siteType", requests.title, requests.status,
     requests.next_step AS "nextStep",
+    requests.status = 'completed' AND (
+      SELECT true FROM request_events
+      WHERE request_id = requests.id AND kind = 'request_not_carried_out' LIMIT 1
+    ) IS TRUE AS "isNotCarriedOut",
     requests.is_urgent AS "isUrgent", requests.seen_by IS NOT NULL AS "isSeen",
     requests.address_label AS "addressLabel", requests.city,
     requests.quote_amount_cents AS "quoteAmountCents", requests.visit_start AS "visitStart",

@@ -176,6 +176,19 @@ test("a job that was not carried out says so in its history", async () => {
   ])
 })
 
+test.each([true, false])(
+  "a completed request's row has isNotCarriedOut %s",
+  async (isNotCarriedOut) => {
+    const request = await createRequestInStatus("in_progress")
+    await setRequestStatus(owner, request, "completed", { isNotCarriedOut })
+
+    const { items } = await customer.call("listRequests", {
+      query: { status: "closed", limit: 1 },
+    })
+    expect(items).toMatchObject([{ id: request.id, isNotCarriedOut }])
+  }
+)
+
 test.each([
   ["no quote", "submitted", async () => {}],
   ["an open quote", "quoted", (request) => sendQuote(owner, request)],

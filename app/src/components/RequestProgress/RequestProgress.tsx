@@ -18,11 +18,7 @@ export function RequestProgress({ request }: { request: RequestDetail }) {
         title={getRequestTitle(request)}
         area={request.area}
         address={request.address}
-        status={
-          closure?.kind === "request_not_carried_out"
-            ? { tone: "secondary", text: t("closure.notCarriedOut") }
-            : describeStatus(request)
-        }
+        status={describeStatus(request)}
         reachedStepCount={closure ? 0 : countReachedSteps(request.status)}
       />
       {closure?.reason && closure.actorRole !== role ? (

@@ -93,6 +93,7 @@ export async function storeRequest(
       addressLabel: inserted.address?.label ?? null,
       city: inserted.address?.city ?? null,
       status: "submitted",
+      isNotCarriedOut: false,
       isSeen: takenBy !== null,
       seenByName: takenBy?.fullName ?? null,
       updatedAt: fields.createdAt,
