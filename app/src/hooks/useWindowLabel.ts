@@ -1,8 +1,7 @@
-import type { TimeWindow } from "@fusewell/contract"
+import { countDaysBetween, type TimeWindow } from "@fusewell/contract"
 import { useTranslation } from "react-i18next"
 import { capitalizeText } from "utils/formatter"
 import { findDayPart } from "utils/preferredWindows"
-import { countDaysBetween } from "utils/wallTime"
 import { useFirmClock } from "./useFirmClock"
 import { useFormat } from "./useFormat"
 

@@ -1,12 +1,10 @@
-import type { Language } from "@fusewell/contract"
+import { addDays, countDaysBetween, type Language } from "@fusewell/contract"
 import { format } from "date-fns/format"
 import { enGB } from "date-fns/locale/en-GB"
 import { it } from "date-fns/locale/it"
 import { parseISO } from "date-fns/parseISO"
 import { i18n } from "locales/i18n"
 import {
-  addDays,
-  countDaysBetween,
   getClockTime,
   getUtcOffsetMin,
   getWallDate,

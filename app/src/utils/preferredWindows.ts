@@ -1,11 +1,5 @@
-import type { TimeWindow } from "@fusewell/contract"
-import {
-  addDays,
-  addMinutes,
-  getClockTime,
-  getWallDate,
-  joinWallTime,
-} from "./wallTime"
+import { addDays, type TimeWindow } from "@fusewell/contract"
+import { addMinutes, getClockTime, getWallDate, joinWallTime } from "./wallTime"
 
 export const DAY_PARTS = ["morning", "afternoon", "allDay"] as const
 export type DayPart = (typeof DAY_PARTS)[number]

@@ -1,4 +1,6 @@
 import {
+  countDaysBetween,
+  getIsoWeekday,
   getTrade,
   type Appointment,
   type Area,
@@ -9,10 +11,8 @@ import {
 } from "@fusewell/contract"
 import { getFirstName } from "./names"
 import {
-  countDaysBetween,
   findOverlapping,
   getClockTime,
-  getIsoWeekday,
   toClockTime,
   toMinuteOfDay,
 } from "./wallTime"

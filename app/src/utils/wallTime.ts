@@ -3,8 +3,9 @@
  * without an offset) as written. Only `toDeviceTime` depends on the device's zone.
  */
 
+import { addDays, getIsoWeekday } from "@fusewell/contract"
+
 const MINUTE_MS = 60_000
-const DAY_MS = 86_400_000
 const QUARTER_HOUR_MIN = 15
 
 /** `end` is exclusive. */
@@ -62,31 +63,12 @@ function toUtcMidnight(time: string): Date {
   return new Date(`${getWallDate(time)}T00:00:00Z`)
 }
 
-export function addDays(date: string, dayCount: number): string {
-  return getWallDate(
-    toWallTime(toUtcMidnight(date).getTime() + dayCount * DAY_MS, 0)
-  )
-}
-
 /** Moves the written clock time, ignoring any daylight saving change. The result has no offset. */
 export function addMinutes(time: string, minuteCount: number): string {
   return toWallTime(
     toUtcMidnight(time).getTime(),
     toMinuteOfDay(getClockTime(time)) + minuteCount
   )
-}
-
-/** Negative when `endDate` is before `startDate`. */
-export function countDaysBetween(startDate: string, endDate: string): number {
-  return (
-    (toUtcMidnight(endDate).getTime() - toUtcMidnight(startDate).getTime()) /
-    DAY_MS
-  )
-}
-
-/** 1 is Monday, 7 is Sunday. */
-export function getIsoWeekday(date: string): number {
-  return toUtcMidnight(date).getUTCDay() || 7
 }
 
 /** Returns the Monday of the week of `date`. */

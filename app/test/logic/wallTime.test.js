@@ -1,9 +1,8 @@
+import { addDays, countDaysBetween } from "@fusewell/contract"
 import fc from "fast-check"
 import { afterEach, expect, test, vi } from "vitest"
 import {
-  addDays,
   addMinutes,
-  countDaysBetween,
   getMonthStart,
   getUtcOffsetMin,
   getWeekStart,

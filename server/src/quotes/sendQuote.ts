@@ -1,4 +1,5 @@
 import {
+  addDays,
   calculateQuoteTotals,
   DEFAULT_QUOTE_VALIDITY_DAYS,
   LIMITS,
@@ -16,7 +17,6 @@ import {
 } from "../requests/lifecycle/lockRequest"
 import { recordRequestChange } from "../requests/lifecycle/recordRequestChange"
 import { findRepeatedCall } from "../requests/lifecycle/findRepeatedCall"
-import { addDaysToDate } from "../scheduling/dates"
 import { getQuote } from "./getQuote"
 import { closeOpenQuote, insertQuote, type NewQuote } from "./queries"
 
@@ -46,7 +46,7 @@ function prepareQuote(
 ): NewQuote {
   const today = formatFirmDate(now, firm.timeZone)
   const validUntil =
-    body.validUntil ?? addDaysToDate(today, DEFAULT_QUOTE_VALIDITY_DAYS)
+    body.validUntil ?? addDays(today, DEFAULT_QUOTE_VALIDITY_DAYS)
   if (validUntil < today) {
     throw createFieldError("validUntil", `Expected ${today} or later`)
   }

@@ -1,17 +1,20 @@
-import type { ParsedRouteInput, RouteResponse } from "@fusewell/contract"
+import {
+  addDays,
+  type ParsedRouteInput,
+  type RouteResponse,
+} from "@fusewell/contract"
 import type { UserContext } from "../context"
 import { convertWallTime } from "../firm/firmTime"
 import { selectTimeOff } from "../staff/timeOff/queries"
 import { mapAppointment } from "./appointments/mapAppointment"
 import { selectAgendaAppointments } from "./appointments/queries"
-import { addDaysToDate } from "./dates"
 import { formatPeriod } from "./periods"
 
 export async function getAgenda(
   { db, firm: { timeZone } }: UserContext,
   { query }: ParsedRouteInput<"getAgenda">
 ): Promise<RouteResponse<"getAgenda">> {
-  const endDate = addDaysToDate(query.from, query.dayCount)
+  const endDate = addDays(query.from, query.dayCount)
   const period = {
     start: convertWallTime(`${query.from}T00:00`, timeZone).toISOString(),
     end: convertWallTime(`${endDate}T00:00`, timeZone).toISOString(),

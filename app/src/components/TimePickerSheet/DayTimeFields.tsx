@@ -1,3 +1,4 @@
+import { addDays } from "@fusewell/contract"
 import { IconButton } from "components/IconButton/IconButton"
 import { SectionLabel } from "components/SectionLabel/SectionLabel"
 import { TimeChips } from "components/TimeChips/TimeChips"
@@ -8,7 +9,6 @@ import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import {
-  addDays,
   getClockTime,
   getWallDate,
   getWeekStart,

@@ -1,3 +1,4 @@
+import { addDays } from "@fusewell/contract"
 import { useFirmClock } from "hooks/useFirmClock"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -10,7 +11,7 @@ import Animated, {
 } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
 import { FADE } from "theme/motion"
-import { addDays, listWeekDates } from "utils/wallTime"
+import { listWeekDates } from "utils/wallTime"
 import { WeekDay, type DayMarker } from "./WeekDay"
 
 const ACTIVATION_DISTANCE = 16

@@ -1,4 +1,4 @@
-import type { Appointment, User } from "@fusewell/contract"
+import { addDays, type Appointment, type User } from "@fusewell/contract"
 import { accountApi } from "services/api/accountApi"
 import { chatApi } from "services/api/chatApi"
 import { firmApi } from "services/api/firmApi"
@@ -12,7 +12,7 @@ import type {
   SyncTrigger,
 } from "services/engine/types"
 import type { PhotoCache } from "services/photos/createPhotoCache"
-import { addDays, getWallDate, toWallTime } from "utils/wallTime"
+import { getWallDate, toWallTime } from "utils/wallTime"
 import {
   prefetchStaffLists,
   prefetchThread,

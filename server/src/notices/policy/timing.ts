@@ -1,6 +1,6 @@
+import { addDays } from "@fusewell/contract"
 import { addSeconds } from "date-fns/addSeconds"
 import { convertWallTime, formatFirmDate } from "../../firm/firmTime"
-import { addDaysToDate } from "../../scheduling/dates"
 
 /** A further change within this delay replaces the notice, so a burst sends one. */
 export const DEBOUNCE_DELAY_SEC = 30
@@ -34,14 +34,11 @@ export function getQuietHoursEnd(
   if (now < convertWallTime(`${today}T${DAYTIME.end}`, timeZone)) {
     return undefined
   }
-  return convertWallTime(
-    `${addDaysToDate(today, 1)}T${DAYTIME.start}`,
-    timeZone
-  )
+  return convertWallTime(`${addDays(today, 1)}T${DAYTIME.start}`, timeZone)
 }
 
 export function getReminderTime(visitStart: string, timeZone: string): Date {
-  const dayBefore = addDaysToDate(formatFirmDate(visitStart, timeZone), -1)
+  const dayBefore = addDays(formatFirmDate(visitStart, timeZone), -1)
   return convertWallTime(`${dayBefore}T${REMINDER_CLOCK_TIME}`, timeZone)
 }
 

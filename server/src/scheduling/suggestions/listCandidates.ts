@@ -1,7 +1,11 @@
-import { foldSearchText, type StaffMember } from "@fusewell/contract"
+import {
+  addDays,
+  foldSearchText,
+  getIsoWeekday,
+  type StaffMember,
+} from "@fusewell/contract"
 import { millisecondsInMinute } from "date-fns/constants"
 import { convertWallTime, formatFirmDate } from "../../firm/firmTime"
-import { addDaysToDate, getIsoWeekday } from "../dates"
 import type { Period, TechnicianPeriod } from "../periods"
 import type { BookedVisit, RequestNeeds } from "./queries"
 
@@ -79,7 +83,7 @@ function parsePeriod<Row extends Period>(period: Row): Row & Interval {
 
 function listDatesFrom(firstDate: string, dayCount: number): string[] {
   return Array.from({ length: dayCount }, (_, index) =>
-    addDaysToDate(firstDate, index)
+    addDays(firstDate, index)
   )
 }
 

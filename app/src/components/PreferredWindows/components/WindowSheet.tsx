@@ -1,4 +1,4 @@
-import type { TimeWindow } from "@fusewell/contract"
+import { addDays, type TimeWindow } from "@fusewell/contract"
 import { Button } from "components/Button/Button"
 import { MonthCalendar } from "components/MonthCalendar/MonthCalendar"
 import type { OverlayControlProps } from "components/Overlay/Overlay"
@@ -16,7 +16,6 @@ import {
   isSelectableWindow,
   type DayPart,
 } from "utils/preferredWindows"
-import { addDays } from "utils/wallTime"
 
 const MAX_DAYS_AHEAD = 365
 

@@ -1,3 +1,4 @@
+import { addDays } from "@fusewell/contract"
 import { Screen } from "components/Screen/Screen"
 import type { DayMarker } from "components/WeekStrip/WeekDay"
 import { WeekStrip } from "components/WeekStrip/WeekStrip"
@@ -13,7 +14,7 @@ import {
   useGetAgendaQuery,
 } from "services/api/schedulingApi"
 import { useListStaffQuery } from "services/api/staffApi"
-import { addDays, getWallDate } from "utils/wallTime"
+import { getWallDate } from "utils/wallTime"
 import { AgendaAlerts } from "./components/AgendaAlerts"
 import { AgendaDay } from "./components/AgendaDay"
 import { AgendaHeader, type AgendaView } from "./components/AgendaHeader"

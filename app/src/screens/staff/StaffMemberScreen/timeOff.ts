@@ -1,6 +1,6 @@
+import { addDays } from "@fusewell/contract"
 import type { Formatter } from "utils/formatter"
 import {
-  addDays,
   getClockTime,
   getWallDate,
   joinWallTime,

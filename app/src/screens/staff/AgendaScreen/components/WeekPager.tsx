@@ -1,3 +1,4 @@
+import { addDays } from "@fusewell/contract"
 import { Icon } from "components/Icon/Icon"
 import { IconButton } from "components/IconButton/IconButton"
 import { MonthCalendar } from "components/MonthCalendar/MonthCalendar"
@@ -13,7 +14,6 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { MAX_CHROME_FONT_SCALE } from "theme/typography"
 import { capitalizeText } from "utils/formatter"
-import { addDays } from "utils/wallTime"
 
 interface WeekPagerProps {
   date: string

@@ -1,4 +1,4 @@
-import { DEFAULT_QUOTE_VALIDITY_DAYS } from "@fusewell/contract"
+import { addDays, DEFAULT_QUOTE_VALIDITY_DAYS } from "@fusewell/contract"
 import { Card } from "components/Card/Card"
 import { MenuRow } from "components/MenuRow/MenuRow"
 import { MonthCalendar } from "components/MonthCalendar/MonthCalendar"
@@ -9,7 +9,6 @@ import { useFormat } from "hooks/useFormat"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { addDays } from "utils/wallTime"
 import type { QuoteEditor } from "../useQuoteEditor"
 
 export function ValidityField({ editor }: { editor: QuoteEditor }) {
