@@ -30,9 +30,9 @@ function hashBuildInputs() {
   return createHash("sha256").update(versions.join()).digest("hex")
 }
 
-export function buildBrowserEntry({ root, ...buildOptions }) {
+export function buildBrowserEntry(buildOptions, configOverrides = {}) {
   return build({
-    root,
+    ...configOverrides,
     configFile: path.join(ROOT_DIRECTORY, "dev/vite.config.ts"),
     logLevel: "error",
     build: { emptyOutDir: true, reportCompressedSize: false, ...buildOptions },

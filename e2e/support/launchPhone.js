@@ -3,7 +3,7 @@ import { Phone } from "./Phone"
 
 const PHONE_ID = "test"
 
-const PHONE_SIZES = {
+export const PHONE_SIZES = {
   regular: { width: 390, height: 844 },
   small: { width: 320, height: 568 },
 }
