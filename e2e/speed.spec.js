@@ -119,6 +119,17 @@ test.describe("with no reply from the server", () => {
   })
 })
 
+test("a tab is mounted, but hidden, before its first tap", async ({
+  owner,
+  openPhone,
+}) => {
+  const { page } = await openPhone({ user: owner })
+  const profileRow = page.getByText("Sign out", { exact: true })
+
+  await expect(profileRow).toBeAttached()
+  await expect(profileRow).toBeHidden()
+})
+
 test.describe("typing redraws no list", () => {
   async function expectNoListRender(field) {
     const { total, inLists } = await countTypingRenders(field, "breaker")

@@ -10,6 +10,9 @@ import { navigationRef } from "navigation/navigationRef"
 import { isIos } from "../fakes/phone"
 import { isOverlay } from "./renderFaults"
 
+/** One frame mounts a screen's body, and the next what is below the fold. */
+const DEFERRED_FRAME_COUNT = 2
+
 export function openScreen(name, params) {
   const isTab = !navigationRef.getRootState().routeNames.includes(name)
   act(() => {
@@ -40,8 +43,11 @@ export function waitForText(text) {
   )
 }
 
-export function waitUntilLoaded() {
-  return waitFor(() =>
+export async function waitUntilLoaded() {
+  for (let index = 0; index < DEFERRED_FRAME_COUNT; index++) {
+    await act(() => new Promise(requestAnimationFrame))
+  }
+  await waitFor(() =>
     expect(screen.UNSAFE_queryAllByType(Skeleton).length).toBe(0)
   )
 }
