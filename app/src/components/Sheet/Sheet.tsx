@@ -1,3 +1,4 @@
+import { Deferred } from "components/Deferred/Deferred"
 import { Overlay } from "components/Overlay/Overlay"
 import { SheetPanel, type SheetProps } from "./components/SheetPanel"
 
@@ -8,7 +9,11 @@ export function Sheet(props: SheetProps) {
       isOpen={props.isOpen}
       onClose={props.onClose}
       label={props.title}
-      renderContent={(isOpen) => <SheetPanel {...props} isOpen={isOpen} />}
+      renderContent={(isOpen) => (
+        <Deferred>
+          <SheetPanel {...props} isOpen={isOpen} />
+        </Deferred>
+      )}
     />
   )
 }

@@ -1,17 +1,15 @@
-import { useFocusEffect } from "@react-navigation/native"
 import { PagedList } from "components/PagedList/PagedList"
 import { renderRequestRow } from "components/RequestRow/RequestRow"
 import { Screen } from "components/Screen/Screen"
 import { SkeletonList } from "components/Skeleton/SkeletonList"
 import { useOutboxItems } from "hooks/useOutbox"
 import { usePrefetch } from "hooks/usePrefetch"
-import { useRequestDrafts } from "hooks/useRequestDrafts"
-import { useCallback, useState } from "react"
 import { useListRequestsInfiniteQuery } from "services/api/requestApi"
 import { DraftRow } from "./components/DraftRow"
 import { HomeIntro } from "./components/HomeIntro"
 import { NoOpenRequests } from "./components/NoOpenRequests"
 import { PendingRow } from "./components/PendingRow"
+import { useListedDrafts } from "./useListedDrafts"
 
 export function HomeScreen() {
   const { prefetchRequest } = usePrefetch()
@@ -26,9 +24,7 @@ export function HomeScreen() {
     }
   )
   const pendingItems = useOutboxItems("request")
-  const { listDrafts } = useRequestDrafts()
-  const [drafts, setDrafts] = useState(listDrafts)
-  useFocusEffect(useCallback(() => setDrafts(listDrafts()), [listDrafts]))
+  const drafts = useListedDrafts()
 
   const hasLocalRows = pendingItems.length + drafts.length > 0
   const hasUnsentEmergency = pendingItems.some(
