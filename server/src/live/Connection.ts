@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto"
+import type { Duplex } from "node:stream"
 import {
   clientFrameSchema,
   type ClientFrame,
@@ -31,6 +32,7 @@ export class Connection {
     private readonly context: ServerContext,
     private readonly countFrame: RateLimiter,
     private readonly socket: WebSocket,
+    private readonly stream: Duplex,
     private accessToken: string,
     readonly user: Pick<Actor, "id" | "role">
   ) {
@@ -49,8 +51,12 @@ export class Connection {
   sendSerializedFrame(json: string): void {
     // A dropped reader catches up after it reconnects.
     if (this.socket.bufferedAmount > this.context.limits.maxSocketBufferBytes) {
-      this.socket.terminate()
-    } else this.socket.send(json)
+      return this.socket.terminate()
+    }
+    // The frames of one tick leave in one write.
+    this.stream.cork()
+    process.nextTick(() => this.stream.uncork())
+    this.socket.send(json)
   }
 
   /** Closes the socket unless its token and session are still valid. */

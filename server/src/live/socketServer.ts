@@ -1,4 +1,5 @@
 import type { IncomingMessage, Server } from "node:http"
+import type { Duplex } from "node:stream"
 import { SOCKET_PATH } from "@fusewell/contract"
 import { WebSocketServer, type WebSocket } from "ws"
 import type { ServerContext } from "../context"
@@ -35,7 +36,11 @@ export function createSocketServer(
     maxPayload: limits.maxFrameBytes,
   })
 
-  async function acceptSocket(socket: WebSocket, accessToken: string) {
+  async function acceptSocket(
+    socket: WebSocket,
+    stream: Duplex,
+    accessToken: string
+  ) {
     socket.on("error", (error) => logger.debug({ err: error }, "socket failed"))
     // Frames sent before `ready` wait unread.
     socket.pause()
@@ -54,6 +59,7 @@ export function createSocketServer(
         context,
         countFrame,
         socket,
+        stream,
         accessToken,
         { id, role }
       )
@@ -105,7 +111,7 @@ export function createSocketServer(
       request,
       stream,
       head,
-      (socket) => void acceptSocket(socket, readAccessToken(request))
+      (socket) => void acceptSocket(socket, stream, readAccessToken(request))
     )
   })
   const checkTimer = setInterval(checkConnections, limits.socketPingIntervalMs)
