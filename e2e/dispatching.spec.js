@@ -10,9 +10,13 @@ import {
   offerSlots,
 } from "../server/test/support/scheduling"
 import { pressButton } from "./support/account"
+import { openTab } from "./support/booking"
 import { openChat, sendMessages } from "./support/chat"
 import { expect, test as baseTest } from "./support/fixtures"
 import { getVisibleText, openRequest } from "./support/office"
+import { advanceTime } from "./support/pages"
+
+const NINE_HOURS_MS = 9 * 60 * 60_000
 
 const test = baseTest.extend({
   /** Opens a request on the phone of the firm's only staff member. */
@@ -138,4 +142,22 @@ test.describe("at night", () => {
 
     await expect(getVisibleText(page, "Scheduled · today, 02:3")).toBeVisible()
   })
+})
+
+test("the agenda opens at the time of its first tap, not of the launch", async ({
+  server,
+  owner,
+  technician,
+  openPhone,
+}) => {
+  const { page } = await openPhone({ user: owner, size: "small" })
+  const [technicianName] = technician.fullName.split(" ")
+  await expect(page.getByText(technicianName)).toBeAttached()
+  await advanceTime(server.clock, page, NINE_HOURS_MS)
+  const nowLine = page.getByLabel(/^Now, 17:/)
+  await expect(nowLine).toBeAttached()
+
+  await openTab(page, "Agenda")
+
+  await expect(nowLine).toBeInViewport()
 })

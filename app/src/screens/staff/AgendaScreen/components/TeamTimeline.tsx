@@ -1,5 +1,4 @@
 import { Text } from "components/Text/Text"
-import { useRef } from "react"
 import { ScrollView, useWindowDimensions, View } from "react-native"
 import Animated, {
   useAnimatedScrollHandler,
@@ -10,6 +9,7 @@ import { MAX_CHROME_FONT_SCALE } from "theme/typography"
 import type { TechnicianDay } from "utils/technicianDay"
 import { toClockTime } from "utils/wallTime"
 import { createTimelineGrid, getVerticalFrame } from "../timelineLayout"
+import { useInitialScroll } from "../useInitialScroll"
 import type { GetVisitEntry } from "../useVisitEntries"
 import { NowLine } from "./NowLine"
 import { TechnicianColumn } from "./TechnicianColumn"
@@ -53,17 +53,8 @@ export function TeamTimeline({
     transform: [{ translateX: -scrollX.get() }],
   }))
 
-  const scrollRef = useRef<ScrollView>(null)
-  const hasScrolledRef = useRef(false)
-  function scrollToNow() {
-    if (hasScrolledRef.current) return
-    hasScrolledRef.current = true
-    if (nowMin === null) return
-    scrollRef.current?.scrollTo({
-      y: Math.max(0, (nowMin - INITIAL_PAST_MIN - startMin) * minuteHeight),
-      animated: false,
-    })
-  }
+  const initialMin = nowMin === null ? startMin : nowMin - INITIAL_PAST_MIN
+  const scrollProps = useInitialScroll((initialMin - startMin) * minuteHeight)
 
   return (
     <>
@@ -88,11 +79,7 @@ export function TeamTimeline({
           ))}
         </Animated.View>
       </View>
-      <ScrollView
-        ref={scrollRef}
-        onContentSizeChange={scrollToNow}
-        contentContainerClassName="flex-row pt-2"
-      >
+      <ScrollView {...scrollProps} contentContainerClassName="flex-row pt-2">
         <View
           aria-hidden
           className="-mt-2 items-end pr-2"
