@@ -17,7 +17,6 @@ export function useTechnicianDays(date: string, isEnabled = true) {
   const query: QueryState = team ? agendaQuery : teamQuery
   return {
     query,
-    team,
     agenda,
     days: team && agenda && listTechnicianDays(agenda, team, date),
   }

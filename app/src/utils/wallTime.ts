@@ -3,7 +3,7 @@
  * without an offset) as written. Only `toDeviceTime` depends on the device's zone.
  */
 
-import { addDays, getIsoWeekday } from "@fusewell/contract"
+import { addDays, getIsoWeekday, toUtcMidnightMs } from "@fusewell/contract"
 
 const MINUTE_MS = 60_000
 const QUARTER_HOUR_MIN = 15
@@ -59,14 +59,10 @@ export function getUtcOffsetMin(time: string): number | null {
   return (sign === "-" ? -1 : 1) * toMinuteOfDay(clockTime)
 }
 
-function toUtcMidnight(time: string): Date {
-  return new Date(`${getWallDate(time)}T00:00:00Z`)
-}
-
 /** Moves the written clock time, ignoring any daylight saving change. The result has no offset. */
 export function addMinutes(time: string, minuteCount: number): string {
   return toWallTime(
-    toUtcMidnight(time).getTime(),
+    toUtcMidnightMs(time),
     toMinuteOfDay(getClockTime(time)) + minuteCount
   )
 }
@@ -84,7 +80,7 @@ export function listWeekDates(date: string): string[] {
 
 /** Returns the first day of the month that is `monthOffset` months after `date`. */
 export function getMonthStart(date: string, monthOffset = 0): string {
-  const monthStart = toUtcMidnight(date)
+  const monthStart = new Date(toUtcMidnightMs(date))
   monthStart.setUTCMonth(monthStart.getUTCMonth() + monthOffset, 1)
   return getWallDate(monthStart.toISOString())
 }

@@ -1,6 +1,6 @@
 const DAY_MS = 86_400_000
 
-function toUtcMidnightMs(date: string): number {
+export function toUtcMidnightMs(date: string): number {
   return Date.parse(`${date.slice(0, 10)}T00:00:00Z`)
 }
 

@@ -13,6 +13,7 @@ import { searchInbox } from "../search/searchInbox"
 import { listSearchTerms } from "../search/searchTerms"
 import { listFilterStatuses } from "./filters"
 import {
+  MAX_REQUEST_NUMBER,
   scanRequests,
   selectCustomerRequests,
   selectOpenRequests,
@@ -25,7 +26,6 @@ type ListQuery = ParsedRouteInput<"listRequests">["query"]
 
 /** The values of `requests.priority`. */
 const PRIORITY = { normal: 0, urgent: 1, emergency: 2 }
-const MAX_REQUEST_NUMBER = 2 ** 31 - 1
 const cursorSchema = z.tuple([
   z.int().min(PRIORITY.normal).max(PRIORITY.emergency),
   z.int32(),

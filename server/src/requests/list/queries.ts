@@ -32,8 +32,9 @@ export interface RequestCount {
   count: number
 }
 
+export const MAX_REQUEST_NUMBER = 2 ** 31 - 1
 export const IS_OPEN = "next_step <> 'none'"
-const LIST_ORDER = "ORDER BY priority DESC, number DESC"
+export const LIST_ORDER = "ORDER BY priority DESC, number DESC"
 export const SEARCH_DOCUMENT =
   "get_search_document(number, search_text, customer_search_text)"
 
@@ -44,13 +45,9 @@ export const MATCHES_CRITERIA = `${SEARCH_DOCUMENT} LIKE ALL ($7::text[])
   AND array_position($6::text[], next_step) IS NOT NULL`
 
 /** With a parameter in LIMIT, the planner prefers index order to a sort even on an empty table. */
-export function buildOrderedScan(
-  source: string,
-  condition: string,
-  limitParameter = "$3"
-) {
+export function buildOrderedScan(source: string, condition: string) {
   return `SELECT * FROM ${source} WHERE (priority, number) < ($1, $2) AND ${condition}
-    ${LIST_ORDER} LIMIT ${limitParameter}`
+    ${LIST_ORDER} LIMIT $3`
 }
 
 export function buildPageSql(role: Role, candidates: string) {

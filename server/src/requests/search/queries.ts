@@ -6,8 +6,10 @@ import {
   buildPageSql,
   getScanCondition,
   IS_OPEN,
+  LIST_ORDER,
   listCriteriaValues,
   MATCHES_CRITERIA,
+  MAX_REQUEST_NUMBER,
   SEARCH_DOCUMENT,
   type ListCriteria,
   type ListRow,
@@ -22,8 +24,7 @@ export const SEARCH_WINDOW_SIZE = 2000
 
 const IS_CLOSED = "next_step = 'none'"
 /** The exclusive upper bound of the page's request numbers at priority 0. */
-const NUMBER_BOUND =
-  "CASE WHEN $1::smallint = 0 THEN $2::integer ELSE 2147483647 END"
+const NUMBER_BOUND = `CASE WHEN $1::smallint = 0 THEN $2::integer ELSE ${MAX_REQUEST_NUMBER} END`
 
 /** `OFFSET 0` keeps the planner on the index that serves `condition`. */
 function buildMatchScan(condition: string) {
@@ -73,7 +74,7 @@ export function searchWindow(db: Queryable, criteria: SearchCriteria) {
   // A subquery in LIMIT, like a parameter, makes the planner prefer index order to a sort.
   const window = `SELECT * FROM requests
     WHERE (priority, number) < (0, ${NUMBER_BOUND}) AND ${getScanCondition(criteria)}
-    ORDER BY priority DESC, number DESC LIMIT (SELECT ${SEARCH_WINDOW_SIZE})`
+    ${LIST_ORDER} LIMIT (SELECT ${SEARCH_WINDOW_SIZE})`
   return selectMergedPage(db, criteria, [
     buildTrigramSearch(criteria, "$1::smallint > 0 AND priority <> 0"),
     buildOrderedScan(`(${window}) next_requests`, MATCHES_CRITERIA),
