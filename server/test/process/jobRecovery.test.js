@@ -118,25 +118,26 @@ test("photo files whose worker is killed are removed by the next process", async
   await expect.poll(() => listPhotoFiles(server), WAIT_OPTIONS).toEqual([])
 })
 
-/** Runs `finishJob`, and cuts every other connection while the worker deletes that job. */
-async function cutConnectionsDuringRelease(client, finishJob) {
+/**
+ * Runs `finishJob`, and terminates the connection on which the worker deletes that job.
+ * The others stay, since a backend that is still exiting could fail a later release too.
+ */
+async function terminateReleaseConnection(client, finishJob) {
   await client.query("BEGIN; LOCK TABLE graphile_worker.jobs")
   finishJob()
   await vi.waitUntil(async () => {
     await client.query("SELECT pg_stat_clear_snapshot()")
     const { rowCount } = await client.query(
-      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock' AND query ILIKE 'delete%'"
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = current_database() AND wait_event_type = 'Lock'
+         AND query LIKE 'delete from %_private_jobs%'`
     )
     return rowCount
   }, WAIT_OPTIONS)
-  await client.query(
-    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-     WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid();
-     COMMIT`
-  )
+  await client.query("COMMIT")
 }
 
-test("busy workers restart after their connections are cut while one releases its job", async () => {
+test("busy workers restart after one loses its connection while releasing a job", async () => {
   const { server, production, gateway, client, customer } =
     await startSoleProcess()
   const { storageKey } = await uploadPhoto(customer)
@@ -158,10 +159,10 @@ test("busy workers restart after their connections are cut while one releases it
   )
 
   const finishJob = () => heldResponses.pop().writeHead(202).end()
-  await cutConnectionsDuringRelease(client, finishJob)
+  await terminateReleaseConnection(client, finishJob)
   while (heldResponses.length > 0) {
     finishJob()
-    // The job whose release was cut stays locked.
+    // The job whose release failed stays locked.
     await waitForLockedJobs(client, "sendNotice", heldResponses.length + 1)
   }
   await enqueueJob(client, "removePhotoFiles", { storageKeys: [storageKey] })
