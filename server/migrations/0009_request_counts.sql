@@ -26,13 +26,19 @@ END $$;
 
 CREATE FUNCTION update_request_counts() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  IF TG_OP <> 'INSERT' THEN
-    PERFORM add_to_request_count(area, status, next_step, -count(*))
-    FROM old_requests GROUP BY area, status, next_step;
-  END IF;
-  IF TG_OP <> 'DELETE' THEN
+  IF TG_OP = 'INSERT' THEN
     PERFORM add_to_request_count(area, status, next_step, count(*))
     FROM new_requests GROUP BY area, status, next_step;
+  ELSIF TG_OP = 'DELETE' THEN
+    PERFORM add_to_request_count(area, status, next_step, -count(*))
+    FROM old_requests GROUP BY area, status, next_step;
+  ELSE
+    PERFORM add_to_request_count(area, status, next_step, sum(delta))
+    FROM (
+      SELECT area, status, next_step, -1 AS delta FROM old_requests
+      UNION ALL SELECT area, status, next_step, 1 FROM new_requests
+    ) changes
+    GROUP BY area, status, next_step HAVING sum(delta) <> 0;
   END IF;
   RETURN NULL;
 END $$;

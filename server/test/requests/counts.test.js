@@ -70,3 +70,17 @@ test("a change that is rolled back is not counted", async () => {
 
   await expectCountsToMatchLists()
 })
+
+test("an update that moves no request to another group writes no count", async () => {
+  const request = await createRequest(customer)
+  const selectRowVersions = () =>
+    server.db.query("SELECT id, xmin FROM request_counts ORDER BY id")
+  const rowVersions = await selectRowVersions()
+
+  await server.db.query(
+    "UPDATE requests SET title = 'No power' WHERE id = $1",
+    [request.id]
+  )
+
+  expect(await selectRowVersions()).toEqual(rowVersions)
+})
