@@ -1,4 +1,4 @@
-import { secondsInHour, secondsInMinute } from "date-fns/constants"
+import { secondsInMinute } from "date-fns/constants"
 import { RateLimiterMemory, RateLimiterRes } from "rate-limiter-flexible"
 import type { ServerContext } from "./context"
 import { ApiError } from "./http/ApiError"
@@ -6,7 +6,6 @@ import { ApiError } from "./http/ApiError"
 const WINDOW_SECONDS = {
   framesPerSecond: 1,
   writesPerMinute: secondsInMinute,
-  uploadsPerHour: secondsInHour,
 }
 
 /** Counts one call by `userId`, or rejects with a 429 once that user has reached the limit. */

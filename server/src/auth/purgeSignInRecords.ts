@@ -1,10 +1,8 @@
 import { subHours } from "date-fns/subHours"
 import { subYears } from "date-fns/subYears"
 import type { ServerContext } from "../context"
-import {
-  deleteExpiredSendCounters,
-  deleteIdleCodeStates,
-} from "./codes/queries"
+import { deleteExpiredCounters } from "../quotas/queries"
+import { deleteIdleCodeStates } from "./codes/queries"
 import { deleteUnusedSessions } from "./sessions/queries"
 
 // Wrong attempts keep counting for this long after a number's last code.
@@ -18,6 +16,6 @@ export async function purgeSignInRecords({
 }: ServerContext): Promise<void> {
   const now = clock.now()
   await deleteIdleCodeStates(db, subHours(now, CODE_STATE_RETENTION_HOURS))
-  await deleteExpiredSendCounters(db, now)
+  await deleteExpiredCounters(db, now)
   await deleteUnusedSessions(db, subYears(now, SESSION_RETENTION_YEARS))
 }

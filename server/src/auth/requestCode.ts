@@ -7,25 +7,26 @@ import {
 import { selectUserByPhone } from "../accounts/profile/queries"
 import type { ServerContext } from "../context"
 import type { FirmRecord } from "../firm/queries"
+import { createQuota, type Quota } from "../quotas/quota"
 import {
   composeCodeMail,
   composeSignInText,
   requireMailSender,
 } from "./codes/codeMessages"
 import { createSignInSubject } from "./codes/codeSubject"
-import { createQuota, getNetworkId, type SendQuota } from "./codes/quotas"
 import {
   generateCode,
   reserveSend,
   sendCode,
   storeCode,
 } from "./codes/sendCode"
+import { getNetworkId } from "./networkId"
 
 interface CodeRequest {
   phone: string
   language: Language
   firm: FirmRecord
-  quotas: SendQuota[]
+  quotas: Quota[]
 }
 
 /** Never reads the account, so nothing in the reply can depend on it. */

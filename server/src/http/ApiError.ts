@@ -1,4 +1,5 @@
 import type { ErrorBody, ErrorCode } from "@fusewell/contract"
+import { differenceInSeconds } from "date-fns/differenceInSeconds"
 
 type ErrorDetails = Pick<ErrorBody, "fields" | "retryAfter">
 
@@ -16,6 +17,19 @@ export class ApiError extends Error {
 export function createFieldError(field: string, message: string): ApiError {
   return new ApiError("invalid_input", `${field}: ${message}`, {
     fields: { [field]: message },
+  })
+}
+
+export function createRetryError(
+  code: ErrorCode,
+  reason: string,
+  { retryAt, now }: { retryAt: Date | string; now: Date }
+): ApiError {
+  const retryAfter = differenceInSeconds(retryAt, now, {
+    roundingMethod: "ceil",
+  })
+  return new ApiError(code, `${reason}: retry in ${retryAfter} s`, {
+    retryAfter,
   })
 }
 

@@ -7,6 +7,7 @@ import {
 import type { Express, Request, Response } from "express"
 import type { Actor } from "../auth/queries"
 import { createUserContext, type ServerContext } from "../context"
+import { consumeQuota, createQuota } from "../quotas/quota"
 import { createRateLimiter } from "../rateLimiter"
 import { ApiError, createFieldError } from "./ApiError"
 import { createJsonReader, createMultipartReader } from "./bodyReaders"
@@ -59,7 +60,6 @@ export function bindRoutes(
   const readJson = createJsonReader(context.limits.maxJsonBodyBytes)
   const readMultipart = createMultipartReader()
   const countWrite = createRateLimiter(context, "writesPerMinute")
-  const countUpload = createRateLimiter(context, "uploadsPerHour")
 
   async function authorizeCall(request: Request, route: RouteDefinition) {
     if (route.access === "public") return context
@@ -73,7 +73,10 @@ export function bindRoutes(
       )
     }
     if (route.method !== "GET") await countWrite(actor.id)
-    if (route.isMultipart) await countUpload(actor.id)
+    if (route.isMultipart) {
+      const quota = createQuota(context, "uploadsPerHour", actor.id)
+      await consumeQuota(context.db, quota, context.clock.now())
+    }
     return createUserContext(context, actor)
   }
 

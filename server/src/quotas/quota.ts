@@ -1,16 +1,20 @@
+import { addSeconds } from "date-fns/addSeconds"
 import { secondsInDay, secondsInHour } from "date-fns/constants"
-import ipaddr from "ipaddr.js"
-import type { ServerContext } from "../../context"
-import { computeKeyedHash } from "../keyedHash"
+import { computeKeyedHash } from "../auth/keyedHash"
+import type { ServerContext } from "../context"
+import type { Queryable } from "../db/database"
+import { createRetryError } from "../http/ApiError"
+import { incrementCounter } from "./queries"
 
 const WINDOW_SECONDS = {
   codesPerRecipientPerDay: secondsInDay,
   codesPerNetworkPerHour: secondsInHour,
   foreignCodesPerDay: secondsInDay,
+  uploadsPerHour: secondsInHour,
 }
-const IPV6_PREFIX_BYTES = 8
 
-export interface SendQuota {
+/** A limit that is counted in the database, so it holds across processes and restarts. */
+export interface Quota {
   key: Buffer
   maxCount: number
   windowSeconds: number
@@ -20,7 +24,7 @@ export function createQuota(
   { limits, tokenSecret }: ServerContext,
   limitName: keyof typeof WINDOW_SECONDS,
   scope = ""
-): SendQuota {
+): Quota {
   return {
     key: computeKeyedHash(tokenSecret, limitName, scope),
     maxCount: limits[limitName],
@@ -28,12 +32,24 @@ export function createQuota(
   }
 }
 
-/** One IPv6 subscriber holds a whole /64, so its addresses count as one. */
-export function getNetworkId(clientAddress: string): string {
-  if (!ipaddr.isValid(clientAddress)) return ""
-  return ipaddr
-    .process(clientAddress)
-    .toByteArray()
-    .slice(0, IPV6_PREFIX_BYTES)
-    .join(".")
+/** Counts one use, and throws a 429 when that exceeds `maxCount`. */
+export async function consumeQuota(
+  db: Queryable,
+  { key, maxCount, windowSeconds }: Quota,
+  now: Date
+): Promise<void> {
+  const windowEnd = addSeconds(now, windowSeconds)
+  const { useCount, expiresAt } = await incrementCounter(
+    db,
+    key,
+    now,
+    windowEnd
+  )
+  if (useCount > maxCount) {
+    throw createRetryError(
+      "rate_limited",
+      `More than ${maxCount} calls in ${windowSeconds} s`,
+      { retryAt: expiresAt, now }
+    )
+  }
 }

@@ -32,7 +32,7 @@ async function requestCodesFrom(clientAddresses) {
 
 function listStoredRows() {
   return server.db.query(
-    "SELECT key, code_hash FROM one_time_codes UNION ALL SELECT key, NULL FROM send_counters"
+    "SELECT key, code_hash FROM one_time_codes UNION ALL SELECT key, NULL FROM quota_counters"
   )
 }
 

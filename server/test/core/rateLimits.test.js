@@ -1,3 +1,4 @@
+import { millisecondsInHour } from "date-fns/constants"
 import { expect, onTestFinished, test } from "vitest"
 import { uploadPhoto } from "../support/requests"
 import { startSuiteServer } from "../support/testServer"
@@ -49,9 +50,32 @@ test("writes on one process count on another", async () => {
   })
 })
 
-test("an upload past uploadsPerHour is refused", async () => {
+async function createUserAtUploadLimit() {
   const user = await signIn(server, createPhoneNumber())
   await uploadPhoto(user)
+  return user
+}
+
+test("an upload past uploadsPerHour is refused", async () => {
+  const user = await createUserAtUploadLimit()
 
   await expect(uploadPhoto(user)).rejects.toThrow("rate_limited")
+})
+
+test("uploads count on a process that starts later", async () => {
+  const { phone } = await createUserAtUploadLimit()
+  const peer = await server.startPeer()
+  onTestFinished(peer.stop)
+
+  await expect(uploadPhoto(await signIn(peer, phone))).rejects.toThrow(
+    "rate_limited"
+  )
+})
+
+test("uploads are accepted again after an hour", async () => {
+  const user = await createUserAtUploadLimit()
+
+  server.clock.advanceTime(millisecondsInHour)
+
+  await expect(uploadPhoto(user)).resolves.toHaveProperty("id")
 })

@@ -1,6 +1,7 @@
+import { setTimeout as sleep } from "node:timers/promises"
 import { expect, onTestFinished, test } from "vitest"
 import { openSupportChat } from "../support/chat"
-import { connectSocket } from "../support/socket"
+import { connectSocket, openSocket } from "../support/socket"
 import { startTestServer } from "../support/testServer"
 
 async function openChatWithLimits(limits) {
@@ -29,6 +30,30 @@ test("messages past the frame rate are refused with retryAfter", async () => {
   expect(replies).toContainEqual(
     expect.objectContaining({ code: "rate_limited", retryAfter: 1 })
   )
+})
+
+test("frames on one process count on another", async () => {
+  const { server, customer, client, threadId } = await openChatWithLimits({
+    framesPerSecond: 5,
+  })
+  const peer = await server.startPeer()
+  onTestFinished(peer.stop)
+  const peerClient = await openSocket(peer, customer)
+
+  // The peer itself gets one message a second. A round that straddles two windows is repeated.
+  async function sendRound() {
+    await Promise.all(
+      Array.from({ length: 5 }, () =>
+        client.sendMessage({ threadId, text: "Hello" })
+      )
+    )
+    await sleep(50)
+    return peerClient.sendMessage({ threadId, text: "Hello" })
+  }
+
+  await expect
+    .poll(sendRound, { interval: 1000, timeout: 30_000 })
+    .toMatchObject({ code: "rate_limited" })
 })
 
 test("a socket past the per-user limit is closed with 1013", async () => {

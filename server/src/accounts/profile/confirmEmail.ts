@@ -4,11 +4,11 @@ import {
   requireMailSender,
 } from "../../auth/codes/codeMessages"
 import type { CodeSubject } from "../../auth/codes/codeSubject"
-import { createQuota } from "../../auth/codes/quotas"
 import { redeemCode } from "../../auth/codes/redeemCode"
 import { sendCode } from "../../auth/codes/sendCode"
 import type { UserContext } from "../../context"
 import { ApiError } from "../../http/ApiError"
+import { createQuota } from "../../quotas/quota"
 import { publishAccountChange } from "../publishAccountChange"
 import { updateUser } from "./queries"
 import { getProfile, lockProfile } from "./readProfile"

@@ -92,37 +92,3 @@ export async function deleteIdleCodeStates(
     [idleSince]
   )
 }
-
-/** Counts one send. A counter whose window has ended starts a new one, until `windowEnd`. */
-export function incrementSendCounter(
-  tx: Transaction,
-  key: Buffer,
-  now: Date,
-  windowEnd: Date
-) {
-  return tx.queryOne<{ sendCount: number; expiresAt: string }>(
-    `INSERT INTO send_counters AS counter (key, send_count, expires_at) VALUES ($1, 1, $3)
-     ON CONFLICT (key) DO UPDATE SET
-       send_count = CASE WHEN counter.expires_at > $2 THEN counter.send_count + 1 ELSE 1 END,
-       expires_at = CASE WHEN counter.expires_at > $2 THEN counter.expires_at ELSE $3 END
-     RETURNING send_count AS "sendCount", expires_at AS "expiresAt"`,
-    [key, now, windowEnd]
-  )
-}
-
-export async function decrementSendCounter(
-  tx: Transaction,
-  key: Buffer
-): Promise<void> {
-  await tx.query(
-    "UPDATE send_counters SET send_count = send_count - 1 WHERE key = $1 AND send_count > 0",
-    [key]
-  )
-}
-
-export async function deleteExpiredSendCounters(
-  db: Queryable,
-  now: Date
-): Promise<void> {
-  await db.query("DELETE FROM send_counters WHERE expires_at <= $1", [now])
-}

@@ -16,7 +16,7 @@ import {
   updateLock,
   type CodeState,
 } from "./queries"
-import { assertNotLocked, createRetryError } from "./retryErrors"
+import { assertNotLocked, createLockError } from "./signInLock"
 
 const MAX_WRONG_ATTEMPTS = 5
 const LOCK_DURATION_MIN = 15
@@ -37,7 +37,7 @@ async function recordWrongAttempt(
   }
   const lockedUntil = addMinutes(now, LOCK_DURATION_MIN)
   await updateLock(tx, key, lockedUntil)
-  return createRetryError("sign_in_locked", lockedUntil, now)
+  return createLockError(lockedUntil, now)
 }
 
 /** Consumes `code` and runs `onRedeemed` in the same transaction. */

@@ -5,21 +5,16 @@ import { addSeconds } from "date-fns/addSeconds"
 import { isAfter } from "date-fns/isAfter"
 import type { ServerContext } from "../../context"
 import type { Queryable } from "../../db/database"
-import { ApiError } from "../../http/ApiError"
+import { ApiError, createRetryError } from "../../http/ApiError"
+import { decrementCounter } from "../../quotas/queries"
+import { consumeQuota, type Quota } from "../../quotas/quota"
 import {
   computeCodeHash,
   computeCodeKey,
   type CodeSubject,
 } from "./codeSubject"
-import {
-  decrementSendCounter,
-  incrementSendCounter,
-  updateCode,
-  updateResendTime,
-  upsertCodeState,
-} from "./queries"
-import type { SendQuota } from "./quotas"
-import { assertNotLocked, createRetryError } from "./retryErrors"
+import { updateCode, updateResendTime, upsertCodeState } from "./queries"
+import { assertNotLocked } from "./signInLock"
 
 export const CODE_LIFETIME_MIN = 10
 const RESEND_DELAY_SECONDS = 30
@@ -51,7 +46,7 @@ export function storeCode(
 export function reserveSend(
   { db, clock, tokenSecret }: ServerContext,
   subject: CodeSubject,
-  quotas: SendQuota[]
+  quotas: Quota[]
 ): Promise<CodeReceipt> {
   const key = computeCodeKey(tokenSecret, subject)
   const now = clock.now()
@@ -60,16 +55,14 @@ export function reserveSend(
     const state = await upsertCodeState(tx, key, now)
     assertNotLocked(state, now)
     if (isAfter(state.resendAt, now)) {
-      throw createRetryError("resend_too_soon", state.resendAt, now)
+      throw createRetryError(
+        "resend_too_soon",
+        "A code was sent a moment ago",
+        { retryAt: state.resendAt, now }
+      )
     }
 
-    for (const quota of quotas) {
-      const windowEnd = addSeconds(now, quota.windowSeconds)
-      const counter = await incrementSendCounter(tx, quota.key, now, windowEnd)
-      if (counter.sendCount > quota.maxCount) {
-        throw createRetryError("rate_limited", counter.expiresAt, now)
-      }
-    }
+    for (const quota of quotas) await consumeQuota(tx, quota, now)
     await updateResendTime(tx, key, addSeconds(now, RESEND_DELAY_SECONDS))
     return { resendAfter: RESEND_DELAY_SECONDS }
   })
@@ -78,7 +71,7 @@ export function reserveSend(
 function releaseSend(
   { db, clock, tokenSecret }: ServerContext,
   subject: CodeSubject,
-  quotas: SendQuota[]
+  quotas: Quota[]
 ): Promise<void> {
   return db.runTransaction(async (tx) => {
     await updateResendTime(
@@ -86,7 +79,7 @@ function releaseSend(
       computeCodeKey(tokenSecret, subject),
       clock.now()
     )
-    for (const quota of quotas) await decrementSendCounter(tx, quota.key)
+    for (const quota of quotas) await decrementCounter(tx, quota.key)
   })
 }
 
@@ -94,7 +87,7 @@ function releaseSend(
 export async function sendCode(
   context: ServerContext,
   subject: CodeSubject,
-  quotas: SendQuota[],
+  quotas: Quota[],
   deliverCode: (code: string) => Promise<void>
 ): Promise<CodeReceipt> {
   const receipt = await reserveSend(context, subject, quotas)
