@@ -7,9 +7,13 @@ export function useAnnouncement(message: string | null | undefined): void {
   const navigation = useContext(NavigationContext)
   useEffect(() => {
     if (!message) return
-    const announceMessage = () =>
+    if (!navigation || navigation.isFocused()) {
+      return AccessibilityInfo.announceForAccessibility(message)
+    }
+    const unsubscribe = navigation.addListener("focus", () => {
+      unsubscribe()
       AccessibilityInfo.announceForAccessibility(message)
-    if (!navigation || navigation.isFocused()) return announceMessage()
-    return navigation.addListener("focus", announceMessage)
+    })
+    return unsubscribe
   }, [message, navigation])
 }

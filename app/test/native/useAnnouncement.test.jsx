@@ -47,3 +47,13 @@ test("a hidden tab's message is announced when the tab opens", () => {
 
   expect(listAnnouncements()).toEqual(["Shown", "Hidden"])
 })
+
+test("a message is not repeated when its tab opens again", () => {
+  const navigationRef = renderMountedTabs()
+
+  for (const name of ["Hidden", "Shown", "Hidden"]) {
+    act(() => navigationRef.navigate(name))
+  }
+
+  expect(listAnnouncements()).toEqual(["Shown", "Hidden"])
+})
