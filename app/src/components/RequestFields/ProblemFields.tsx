@@ -9,7 +9,7 @@ import { FormTextField } from "components/FormTextField/FormTextField"
 import { SegmentedControl } from "components/SegmentedControl/SegmentedControl"
 import { SymptomChips } from "components/SymptomChips/SymptomChips"
 import { memo } from "react"
-import { useFormContext, useFormState, useWatch } from "react-hook-form"
+import { useFormContext, useFormState, useWatch, Watch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { listSymptoms, removeSymptoms, type ProblemText } from "utils/symptoms"
@@ -19,13 +19,10 @@ import type { RequestFieldValues } from "./types"
 export const ProblemFields = memo(function ProblemFields() {
   const { t } = useTranslation("newRequest")
   const { t: translateCommon } = useTranslation()
-  const { control, setValue, setFocus } = useFormContext<RequestFieldValues>()
+  const { control, getValues, setValue, setFocus } =
+    useFormContext<RequestFieldValues>()
   const { isSubmitted } = useFormState({ control })
-  const [type, area, title, description] = useWatch({
-    control,
-    name: ["type", "area", "title", "description"],
-  })
-  const text = { title, description }
+  const [type, area] = useWatch({ control, name: ["type", "area"] })
   const changeOptions = { shouldDirty: true, shouldValidate: isSubmitted }
 
   function changeText(nextText: ProblemText) {
@@ -42,7 +39,7 @@ export const ProblemFields = memo(function ProblemFields() {
     const previousSymptoms = requestTypeSchema.options.flatMap((option) =>
       listSymptoms(area, option, t)
     )
-    changeText(removeSymptoms(text, previousSymptoms))
+    changeText(removeSymptoms(getValues(), previousSymptoms))
     setValue("area", nextArea, changeOptions)
     if (nextArea === "emergency_electrical") changeType("intervention")
   }
@@ -62,11 +59,17 @@ export const ProblemFields = memo(function ProblemFields() {
           />
         )}
         <AreaPicker value={area} onChange={changeArea} />
-        <SymptomChips
-          label={t(`commonChoices.${type}`)}
-          symptoms={listSymptoms(area, type, t)}
-          value={text}
-          onChange={changeText}
+        <Watch
+          control={control}
+          name={["title", "description"]}
+          render={([title, description]) => (
+            <SymptomChips
+              label={t(`commonChoices.${type}`)}
+              symptoms={listSymptoms(area, type, t)}
+              value={{ title, description }}
+              onChange={changeText}
+            />
+          )}
         />
       </View>
       <FormTextField

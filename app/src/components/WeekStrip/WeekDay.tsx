@@ -2,43 +2,40 @@ import { clsx } from "clsx"
 import { Text } from "components/Text/Text"
 import { Touchable } from "components/Touchable/Touchable"
 import { useFormat } from "hooks/useFormat"
+import { memo } from "react"
 import { View } from "react-native"
 import { MAX_CHROME_FONT_SCALE } from "theme/typography"
-
-/** A dot below a day, with what it means. */
-export interface DayMarker {
-  label: string
-  isAlert: boolean
-}
 
 interface WeekDayProps {
   date: string
   isToday: boolean
   isSelected: boolean
   disabled: boolean
-  marker?: DayMarker
-  onPress: () => void
+  markerLabel?: string
+  isAlert?: boolean
+  onSelect: (date: string) => void
 }
 
-export function WeekDay({
+export const WeekDay = memo(function WeekDay({
   date,
   isToday,
   isSelected,
   disabled,
-  marker,
-  onPress,
+  markerLabel,
+  isAlert,
+  onSelect,
 }: WeekDayProps) {
   const { formatDate } = useFormat()
   const unselectedTone = isToday ? "accent" : "primary"
   return (
     <Touchable
       role="radio"
-      aria-label={[formatDate(date, "long"), marker?.label]
+      aria-label={[formatDate(date, "long"), markerLabel]
         .filter(Boolean)
         .join(", ")}
       aria-checked={isSelected}
       disabled={disabled}
-      onPress={onPress}
+      onPress={() => onSelect(date)}
       className={clsx("flex-1 items-center gap-0.5", disabled && "opacity-30")}
     >
       <Text
@@ -66,10 +63,10 @@ export function WeekDay({
       <View
         className={clsx(
           "h-[5px] w-[5px] rounded-full",
-          marker?.isAlert ? "bg-accent" : "bg-control",
-          !marker && "opacity-0"
+          isAlert ? "bg-accent" : "bg-control",
+          !markerLabel && "opacity-0"
         )}
       />
     </Touchable>
   )
-}
+})

@@ -12,10 +12,16 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets"
 import { FADE } from "theme/motion"
 import { listWeekDates } from "utils/wallTime"
-import { WeekDay, type DayMarker } from "./WeekDay"
+import { WeekDay } from "./WeekDay"
 
 const ACTIVATION_DISTANCE = 16
 const PAGING_DISTANCE = 48
+
+/** A dot below a day, with what it means. */
+export interface DayMarker {
+  markerLabel: string
+  isAlert: boolean
+}
 
 interface WeekStripProps {
   value: string
@@ -80,8 +86,8 @@ export function WeekStrip({
                 isToday={date === today}
                 isSelected={date === value}
                 disabled={date < minDate}
-                marker={getMarker?.(date)}
-                onPress={() => onChange(date)}
+                onSelect={onChange}
+                {...getMarker?.(date)}
               />
             ))}
           </View>

@@ -3,14 +3,11 @@ import { ConfirmDialog } from "components/ConfirmDialog/ConfirmDialog"
 import { Deferred } from "components/Deferred/Deferred"
 import { ErrorBanner } from "components/ErrorBanner/ErrorBanner"
 import { FormScreen } from "components/FormScreen/FormScreen"
-import { Header } from "components/Header/Header"
-import { IconButton } from "components/IconButton/IconButton"
 import { ProblemFields } from "components/RequestFields/ProblemFields"
 import { SiteTypeField } from "components/RequestFields/SiteTypeField"
 import { TimingFields } from "components/RequestFields/TimingFields"
 import { useDisclosure } from "hooks/useDisclosure"
 import { useIsOnline } from "hooks/useIsOnline"
-import Trash from "lucide-react-native/icons/trash"
 import type { ScreenProps } from "navigation/types"
 import { useRef } from "react"
 import { FormProvider, useWatch } from "react-hook-form"
@@ -19,6 +16,7 @@ import { Keyboard, View } from "react-native"
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 import { useListAddressesQuery } from "services/api/accountApi"
 import { AddressSheet } from "./components/AddressSheet"
+import { DraftHeader } from "./components/DraftHeader"
 import { OfflineHint } from "./components/OfflineHint"
 import { PhotosField } from "./components/PhotosField"
 import { SafetyAdvice } from "./components/SafetyAdvice"
@@ -40,7 +38,7 @@ export function NewRequestScreen({
   const siteOffsetRef = useRef(0)
 
   const addresses = useListAddressesQuery().data?.items
-  const { form, isSaved, closeDraft, markSent } = useRequestForm(
+  const { form, isResumed, closeDraft, markSent } = useRequestForm(
     route.params,
     addresses
   )
@@ -49,10 +47,7 @@ export function NewRequestScreen({
     onQueued: markSent,
     onMissingSite: revealSite,
   })
-  const [type, area] = useWatch({
-    control: form.control,
-    name: ["type", "area"],
-  })
+  const area = useWatch({ control: form.control, name: "area" })
   const isEmergency = area === "emergency_electrical"
 
   function revealSite() {
@@ -75,21 +70,10 @@ export function NewRequestScreen({
       <FormScreen
         scrollRef={scrollRef}
         header={
-          <Header
-            title={t(`header.${type}`)}
-            subtitle={isSaved ? t("draft.saved") : undefined}
-            action={
-              isSaved && (
-                <IconButton
-                  icon={Trash}
-                  size={20}
-                  tone="secondary"
-                  label={t("draft.discard")}
-                  disabled={send.isBusy}
-                  onPress={discardDialog.open}
-                />
-              )
-            }
+          <DraftHeader
+            isResumed={isResumed}
+            isSending={send.isBusy}
+            onDiscard={discardDialog.open}
           />
         }
         footer={

@@ -52,7 +52,7 @@ export function useRequestForm(
   }
 
   const [initialDraft] = useState(loadInitialDraft)
-  const [isSaved, setIsSaved] = useState(!template && hasContent(initialDraft))
+  const isResumed = !template && hasContent(initialDraft)
   const isClosedRef = useRef(false)
   const schema = useMemo(() => createRequestFormSchema(addresses), [addresses])
   const form = useZodForm(schema, { defaultValues: initialDraft })
@@ -64,7 +64,6 @@ export function useRequestForm(
       const draft = getValues()
       if (hasContent(draft)) saveDraft(draft)
       else clearDraft(draft.clientId)
-      setIsSaved(hasContent(draft))
     }
     return subscribe({ formState: { values: true }, callback: storeDraft })
   }, [subscribe, getValues, saveDraft, clearDraft])
@@ -80,5 +79,5 @@ export function useRequestForm(
     saveLastSiteType(getValues("siteType"))
   }
 
-  return { form, isSaved, closeDraft, markSent }
+  return { form, isResumed, closeDraft, markSent }
 }

@@ -1,11 +1,10 @@
 import { addDays } from "@fusewell/contract"
+import { AfterFrame } from "components/AfterFrame/AfterFrame"
 import { Screen } from "components/Screen/Screen"
-import type { DayMarker } from "components/WeekStrip/WeekDay"
-import { WeekStrip } from "components/WeekStrip/WeekStrip"
+import { WeekStrip, type DayMarker } from "components/WeekStrip/WeekStrip"
 import { useCurrentUser } from "hooks/useCurrentUser"
 import { useFirmClock } from "hooks/useFirmClock"
-import { useValueAfterFrame } from "hooks/useValueAfterFrame"
-import { useState } from "react"
+import { useCallback, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import {
@@ -36,7 +35,6 @@ export function AgendaScreen() {
   // Undefined follows today past midnight.
   const [chosenDate, setChosenDate] = useState<string>()
   const date = chosenDate ?? today
-  const listedDate = useValueAfterFrame(date)
   const team = useListStaffQuery().currentData?.items
   const agenda = useGetAgendaQuery(getWeekAgendaArgs(date)).currentData
   // Fetched ahead, so that paging forward waits for nothing.
@@ -54,21 +52,23 @@ export function AgendaScreen() {
     .map(getVisitEntry)
   const conflicts = entries.filter(({ statusKey }) => statusKey === "clash")
 
-  function changeDate(nextDate: string) {
-    setChosenDate(nextDate === today ? undefined : nextDate)
-  }
+  const changeDate = useCallback(
+    (nextDate: string) =>
+      setChosenDate(nextDate === today ? undefined : nextDate),
+    [today]
+  )
 
   function getMarker(markedDate: string): DayMarker | undefined {
     const conflictCount = countOnDate(conflicts, markedDate)
     if (conflictCount > 0) {
       return {
-        label: t("day.clashCount", { count: conflictCount }),
+        markerLabel: t("day.clashCount", { count: conflictCount }),
         isAlert: true,
       }
     }
     const count = countOnDate(entries, markedDate)
     return count > 0
-      ? { label: t("day.visitCount", { count }), isAlert: false }
+      ? { markerLabel: t("day.visitCount", { count }), isAlert: false }
       : undefined
   }
 
@@ -80,7 +80,15 @@ export function AgendaScreen() {
         <WeekStrip value={date} onChange={changeDate} getMarker={getMarker} />
       </View>
       <AgendaAlerts conflicts={conflicts} />
-      <AgendaDay date={listedDate} view={view} onViewChange={setChosenView} />
+      <AfterFrame value={date}>
+        {(listedDate) => (
+          <AgendaDay
+            date={listedDate}
+            view={view}
+            onViewChange={setChosenView}
+          />
+        )}
+      </AfterFrame>
     </Screen>
   )
 }

@@ -1,7 +1,7 @@
+import { AfterFrame } from "components/AfterFrame/AfterFrame"
 import { IconButton } from "components/IconButton/IconButton"
 import { Screen } from "components/Screen/Screen"
 import { TabHeader } from "components/TabHeader/TabHeader"
-import { useValueAfterFrame } from "hooks/useValueAfterFrame"
 import Plus from "lucide-react-native/icons/plus"
 import { useAppNavigation } from "navigation/useAppNavigation"
 import { useTranslation } from "react-i18next"
@@ -13,7 +13,6 @@ export function InboxScreen() {
   const { t } = useTranslation(["office", "common"])
   const navigation = useAppNavigation()
   const filters = useInboxFilters()
-  const listFilters = useValueAfterFrame(filters)
 
   return (
     <Screen>
@@ -30,7 +29,9 @@ export function InboxScreen() {
         }
       />
       <InboxFilterBar filters={filters} />
-      <InboxList filters={listFilters} />
+      <AfterFrame value={filters}>
+        {(listFilters) => <InboxList filters={listFilters} />}
+      </AfterFrame>
     </Screen>
   )
 }

@@ -7,11 +7,17 @@ import { useUnsentCount } from "hooks/useUnsentCount"
 import LogOut from "lucide-react-native/icons/log-out"
 import { useTranslation } from "react-i18next"
 
+function UnsentWarning() {
+  const { t } = useTranslation("profile")
+  const count = useUnsentCount()
+  if (count === 0) return null
+  return <Banner tone="waiting" message={t("signOut.unsent", { count })} />
+}
+
 export function SignOutRow() {
   const { t } = useTranslation("profile")
   const dialog = useDisclosure()
   const { signOut } = useSession()
-  const unsentCount = useUnsentCount()
   return (
     <>
       <MenuRow
@@ -29,12 +35,7 @@ export function SignOutRow() {
         confirmLabel={t("signOut.label")}
         onConfirm={signOut}
       >
-        {unsentCount > 0 && (
-          <Banner
-            tone="waiting"
-            message={t("signOut.unsent", { count: unsentCount })}
-          />
-        )}
+        <UnsentWarning />
       </ConfirmDialog>
     </>
   )

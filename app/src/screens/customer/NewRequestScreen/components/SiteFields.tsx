@@ -22,7 +22,7 @@ interface SiteFieldsProps {
 export function SiteFields({ form, site, onChooseAddress }: SiteFieldsProps) {
   const { t } = useTranslation(["newRequest", "common", "errors"])
   const { permissions } = useServices()
-  const { errors } = useFormState({ control: form.control })
+  const { errors } = useFormState({ control: form.control, name: "addressId" })
   const { locationState, hasCoordinates } = site
   const isLocating = locationState === "locating"
 

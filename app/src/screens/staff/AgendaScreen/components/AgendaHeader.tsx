@@ -1,5 +1,6 @@
 import { SegmentedControl } from "components/SegmentedControl/SegmentedControl"
 import { TabHeader } from "components/TabHeader/TabHeader"
+import { memo } from "react"
 import { useTranslation } from "react-i18next"
 
 const VIEWS = ["mine", "team"] as const
@@ -10,7 +11,10 @@ interface AgendaHeaderProps {
   onViewChange: (view: AgendaView) => void
 }
 
-export function AgendaHeader({ view, onViewChange }: AgendaHeaderProps) {
+export const AgendaHeader = memo(function AgendaHeader({
+  view,
+  onViewChange,
+}: AgendaHeaderProps) {
   const { t } = useTranslation(["agenda", "common"])
   return (
     <TabHeader
@@ -29,4 +33,4 @@ export function AgendaHeader({ view, onViewChange }: AgendaHeaderProps) {
       }
     />
   )
-}
+})
