@@ -151,6 +151,57 @@ describe("a phoned-in customer", () => {
   })
 })
 
+describe("a number corrected after its texts have left", () => {
+  /** Resolves with the texts that the corrected number gets. */
+  async function correctPhoneAfter(changeRequest) {
+    const phonedInRequest = await createPhonedInRequest(
+      owner,
+      createPhoneNumber()
+    )
+    await changeRequest(phonedInRequest)
+    await runDueNotices(server)
+
+    const phone = createPhoneNumber()
+    await owner.call("correctCustomerPhone", {
+      params: { id: phonedInRequest.id },
+      body: { phone },
+    })
+    await runDueNotices(server)
+    return listNoticeTexts(server, { phone })
+  }
+
+  test("is told of the open quote", async () => {
+    const texts = await correctPhoneAfter((job) => sendQuote(owner, job))
+
+    expect(texts).toEqual([expect.stringContaining("€250.00")])
+  })
+
+  test("is told of the open offer", async () => {
+    const texts = await correctPhoneAfter((job) =>
+      offerSlots(owner, job, ["2027-03-10T09:00"])
+    )
+
+    expect(texts).toEqual([expect.stringContaining("ready to book your visit")])
+  })
+
+  test("is told of the booked visit", async () => {
+    const texts = await correctPhoneAfter((job) =>
+      bookVisit(owner, job, "2027-03-10T11:00")
+    )
+
+    expect(texts).toEqual([expect.stringContaining("11:00")])
+  })
+
+  test("gets no text when nothing is open", async () => {
+    const texts = await correctPhoneAfter(async (job) => {
+      await sendQuote(owner, job)
+      await setRequestStatus(owner, job, "cancelled", "Duplicate")
+    })
+
+    expect(texts).toEqual([])
+  })
+})
+
 describe("at night", () => {
   beforeEach(() => server.clock.setTime("2027-03-01T22:00+01:00"))
 

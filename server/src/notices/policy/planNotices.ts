@@ -96,11 +96,20 @@ const PLANNERS: Partial<Record<RequestEventKind, Planner[]>> = {
   request_completed: [planAssignmentCancellation],
 }
 
+function applyDefaultDueTime(draft: NoticeDraft, now: Date): PlannedNotice {
+  return { dueAt: addSeconds(now, DEBOUNCE_DELAY_SEC), ...draft }
+}
+
 /** Decides who hears of a request's event, and when. Staff never hear of their own actions. */
 export function planNotices(trigger: NoticeTrigger): PlannedNotice[] {
-  const defaultDueAt = addSeconds(trigger.now, DEBOUNCE_DELAY_SEC)
   return (PLANNERS[trigger.kind] ?? [])
     .flatMap((planner) => planner(trigger))
     .filter(({ staffId }) => staffId !== trigger.actor.id)
-    .map((draft) => ({ dueAt: defaultDueAt, ...draft }))
+    .map((draft) => applyDefaultDueTime(draft, trigger.now))
+}
+
+/** Delivery discards each of these unless its quote, offer or visit is still open. */
+export function planRepeatedNotices(now: Date): PlannedNotice[] {
+  const kinds = ["quote", "slots", "visit_change"] as const
+  return kinds.map((kind) => applyDefaultDueTime({ kind }, now))
 }

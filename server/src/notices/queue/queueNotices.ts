@@ -2,7 +2,11 @@ import { addMinutes } from "date-fns/addMinutes"
 import { subMinutes } from "date-fns/subMinutes"
 import type { ServerContext, UserContext } from "../../context"
 import type { Transaction } from "../../db/database"
-import { planNotices, type NoticeTrigger } from "../policy/planNotices"
+import {
+  planNotices,
+  planRepeatedNotices,
+  type NoticeTrigger,
+} from "../policy/planNotices"
 import {
   ALARM_COVERAGE_MIN,
   ESCALATION_DELAY_MIN,
@@ -28,6 +32,17 @@ export async function queueEventNotices(
   for (const notice of notices) {
     const { id } = await replaceNotice(tx, request, notice, now)
     if (notice.dueAt <= now) await enqueueDueNotices(tx, now, [id])
+  }
+}
+
+/** Tells the customer of `request` again what is open on it, since earlier texts went to a wrong number. */
+export async function repeatCustomerNotices(
+  { now }: UserContext,
+  tx: Transaction,
+  request: NoticeRequest
+): Promise<void> {
+  for (const notice of planRepeatedNotices(now)) {
+    await replaceNotice(tx, request, notice, now)
   }
 }
 

@@ -6,6 +6,7 @@ import type {
 import type { UserContext } from "../../context"
 import type { Transaction } from "../../db/database"
 import { ApiError, requireRecord } from "../../http/ApiError"
+import { repeatCustomerNotices } from "../../notices/queue/queueNotices"
 import { getRequest } from "../detail/getRequest"
 import { lockRequest } from "../lifecycle/lockRequest"
 import { refreshRequest } from "../lifecycle/recordRequestChange"
@@ -70,6 +71,7 @@ export async function correctCustomerPhone(
     }
 
     await moveRequestToPhone(context, tx, request.id, customer, body.phone)
+    await repeatCustomerNotices(context, tx, request)
     await refreshRequest(tx, request.id, context.now)
   })
   return getRequest(context, params.id)
