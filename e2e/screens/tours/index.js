@@ -2,6 +2,7 @@ import * as accountTours from "./account"
 import * as agendaTours from "./agenda"
 import * as bookingTours from "./booking"
 import * as chatTours from "./chat"
+import * as followUpTours from "./followUps"
 import * as newRequestTours from "./newRequest"
 import * as officeTours from "./office"
 import * as requestTours from "./requests"
@@ -18,6 +19,7 @@ export const TOURS = [
   officeTours,
   agendaTours,
   teamTours,
-  // Last, since they book visits and change the agenda that other tours show.
+  // Last, since they add requests and visits that other tours would show.
   bookingTours,
+  followUpTours,
 ].flatMap(Object.values)
