@@ -5,7 +5,8 @@ import { isWaitingForQuote } from "utils/scheduling"
 export function getWaitingReason(request: RequestDetail) {
   const { status, nextStep, area, slots, appointments } = request
   if (!isOpenStatus(status) || nextStep === "complete_request") return null
-  if (nextStep === "send_quote" || nextStep === "renew_quote") return "quote"
+  if (nextStep === "send_quote") return "quote"
+  if (nextStep === "renew_quote") return "newQuote"
   if (isWaitingForQuote(request) || nextStep === "answer_quote") {
     return "acceptance"
   }

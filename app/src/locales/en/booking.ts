@@ -15,6 +15,7 @@ export const booking = {
     label: "Appointment",
     waiting: {
       quote: "First we'll send a quote, then times to choose from.",
+      newQuote: "We'll offer times once you accept a new quote.",
       acceptance: "We'll offer times once you accept.",
       firstTimes: "We'll send you times to choose from.",
       newTimes: "We'll send you new times to choose from.",

@@ -17,6 +17,7 @@ export const booking: Translation<"booking"> = {
     label: "Appuntamento",
     waiting: {
       quote: "Prima ti inviamo il preventivo, poi gli orari tra cui scegliere.",
+      newQuote: "Ti proporremo gli orari appena accetti un nuovo preventivo.",
       acceptance: "Ti proporremo gli orari appena accetti.",
       firstTimes: "Ti invieremo gli orari tra cui scegliere.",
       newTimes: "Ti invieremo nuovi orari tra cui scegliere.",
