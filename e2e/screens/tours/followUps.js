@@ -23,7 +23,8 @@ export async function showExpiredQuote({ server, labels, openApp }) {
 
   const app = await openApp({ user: customer })
   await app.pressButton(request.title)
-  await app.revealText(labels.quotes.state.expired)
+  // It appears once the server's poll has found the quote expired.
+  await app.revealText(labels.booking.card.waiting.newQuote)
   await app.captureState("request-expired-quote")
 }
 
