@@ -11,6 +11,7 @@ import {
 } from "../support/notices"
 import {
   acceptQuote,
+  correctPhone,
   createPhonedInRequest,
   createRequest,
   sendQuote,
@@ -141,10 +142,7 @@ describe("a phoned-in customer", () => {
       createPhoneNumber()
     )
     await sendQuote(owner, phonedInRequest)
-    await owner.call("correctCustomerPhone", {
-      params: { id: phonedInRequest.id },
-      body: { phone: customer.phone },
-    })
+    await correctPhone(owner, phonedInRequest, customer.phone)
     await runDueNotices(server)
 
     expect(listNotices(server, customer)).toHaveLength(1)
@@ -162,10 +160,7 @@ describe("a number corrected after its texts have left", () => {
     await runDueNotices(server)
 
     const phone = createPhoneNumber()
-    await owner.call("correctCustomerPhone", {
-      params: { id: phonedInRequest.id },
-      body: { phone },
-    })
+    await correctPhone(owner, phonedInRequest, phone)
     await runDueNotices(server)
     return listNoticeTexts(server, { phone })
   }

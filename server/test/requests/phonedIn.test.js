@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { expect, test } from "vitest"
 import {
+  correctPhone,
   createPhonedInRequest,
   getRequest,
   uploadPhoto,
@@ -18,10 +19,6 @@ const owner = await signInOwner(server)
 
 function lookUpCustomer(phone) {
   return owner.call("lookUpCustomer", { body: { phone } })
-}
-
-function correctPhone({ id }, phone) {
-  return owner.call("correctCustomerPhone", { params: { id }, body: { phone } })
 }
 
 async function listRequestIds(user) {
@@ -105,7 +102,7 @@ test("concurrent calls with one clientId make one request", async () => {
 test("a corrected number gets the request, and the wrong one does not", async () => {
   const [wrongPhone, phone] = [createPhoneNumber(), createPhoneNumber()]
   const request = await createPhonedInRequest(owner, wrongPhone)
-  await correctPhone(request, phone)
+  await correctPhone(owner, request, phone)
 
   expect(await listRequestIds(await signIn(server, phone))).toEqual([
     request.id,
@@ -119,7 +116,7 @@ test("correcting to a known customer's number moves the request, its thread and 
   const request = await createPhonedInRequest(owner, createPhoneNumber(), {
     photoIds: [photo.id],
   })
-  await correctPhone(request, customer.phone)
+  await correctPhone(owner, request, customer.phone)
 
   expect(await listRequestIds(customer)).toEqual([request.id])
   expect(
@@ -134,7 +131,7 @@ test("correcting to a known customer's number moves the request, its thread and 
 test("a moved request leaves no name or address under the wrong number", async () => {
   const wrongPhone = createPhoneNumber()
   const request = await createPhonedInRequest(owner, wrongPhone)
-  await correctPhone(request, (await createCustomer(server)).phone)
+  await correctPhone(owner, request, (await createCustomer(server)).phone)
 
   expect(await lookUpCustomer(wrongPhone)).toEqual({
     customer: null,
@@ -146,6 +143,7 @@ test("a correction leaves the wrong number's other requests where they are", asy
   const phone = createPhoneNumber()
   const earlierRequest = await createPhonedInRequest(owner, phone)
   await correctPhone(
+    owner,
     await createPhonedInRequest(owner, phone),
     createPhoneNumber()
   )
@@ -160,7 +158,7 @@ test("the number is fixed once the customer has signed in", async () => {
   const request = await createPhonedInRequest(owner, phone)
   await signIn(server, phone)
 
-  await expect(correctPhone(request, createPhoneNumber())).rejects.toThrow(
-    "customer_signed_in"
-  )
+  await expect(
+    correctPhone(owner, request, createPhoneNumber())
+  ).rejects.toThrow("customer_signed_in")
 })

@@ -28,6 +28,13 @@ export function createPhonedInRequest(staff, phone, fields = {}) {
   })
 }
 
+export function correctPhone(staff, request, phone) {
+  return staff.call("correctCustomerPhone", {
+    params: { id: request.id },
+    body: { phone },
+  })
+}
+
 export function getRequest(user, request) {
   return user.call("getRequest", { params: { id: request.id } })
 }

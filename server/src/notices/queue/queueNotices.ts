@@ -6,6 +6,7 @@ import {
   planNotices,
   planRepeatedNotices,
   type NoticeTrigger,
+  type PlannedNotice,
 } from "../policy/planNotices"
 import {
   ALARM_COVERAGE_MIN,
@@ -21,29 +22,36 @@ import {
   type NoticeRequest,
 } from "./queries"
 
-/** Stores the notices for an event of `request`, which `tx` has locked. */
-export async function queueEventNotices(
-  { actor, firm, now }: UserContext,
+async function storeNotices(
   tx: Transaction,
   request: NoticeRequest,
-  event: Pick<NoticeTrigger, "kind" | "details">
-): Promise<void> {
-  const notices = planNotices({ ...event, actor, now, timeZone: firm.timeZone })
+  notices: PlannedNotice[],
+  now: Date
+) {
   for (const notice of notices) {
     const { id } = await replaceNotice(tx, request, notice, now)
     if (notice.dueAt <= now) await enqueueDueNotices(tx, now, [id])
   }
 }
 
+/** Stores the notices for an event of `request`, which `tx` has locked. */
+export function queueEventNotices(
+  { actor, firm, now }: UserContext,
+  tx: Transaction,
+  request: NoticeRequest,
+  event: Pick<NoticeTrigger, "kind" | "details">
+): Promise<void> {
+  const notices = planNotices({ ...event, actor, now, timeZone: firm.timeZone })
+  return storeNotices(tx, request, notices, now)
+}
+
 /** Tells the customer of `request` again what is open on it, since earlier texts went to a wrong number. */
-export async function repeatCustomerNotices(
+export function repeatCustomerNotices(
   { now }: UserContext,
   tx: Transaction,
   request: NoticeRequest
 ): Promise<void> {
-  for (const notice of planRepeatedNotices(now)) {
-    await replaceNotice(tx, request, notice, now)
-  }
+  return storeNotices(tx, request, planRepeatedNotices(now), now)
 }
 
 /**
