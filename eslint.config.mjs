@@ -61,7 +61,7 @@ export default defineConfig(
     },
   },
   {
-    files: ["**/*.{js,cjs,mjs}"],
+    files: ["**/*.{js,jsx,cjs,mjs}"],
     languageOptions: { globals: globals.node },
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
